@@ -1,0 +1,63 @@
+import { decodeXML } from 'entities/decode';
+import { XMLParser } from 'fast-xml-parser';
+import { DESCRIPTION_MAX, TITLE_MAX } from '../config/limits';
+import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
+import { Problem } from './problem';
+import { clip } from './text';
+
+// Entities are decoded below, in the few fields that are used, so a DOCTYPE can define none.
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '@',
+  parseTagValue: false,
+  processEntities: false,
+  isArray: (name) => name === 'entry' || name === 'link',
+});
+
+const textOf = (node) => decodeXML((typeof node === 'string' ? node : node?.['#text']) ?? '');
+
+function readEntry(entry) {
+  const id = textOf(entry['yt:videoId']) || textOf(entry.id).replace('yt:video:', '');
+  const publishedAt = Date.parse(textOf(entry.published));
+  if (!VIDEO_ID.test(id) || Number.isNaN(publishedAt)) return null;
+  const media = entry['media:group'];
+  const thumbnail = media?.['media:thumbnail'];
+  return {
+    id,
+    title: clip(textOf(entry.title), TITLE_MAX),
+    publishedAt,
+    description: clip(textOf(media?.['media:description']), DESCRIPTION_MAX),
+    thumbnailUrl: textOf(thumbnail?.['@url']),
+    isShort: (entry.link ?? []).some((link) => textOf(link['@href']).includes('/shorts/')),
+    isVertical: Number(thumbnail?.['@height']) > Number(thumbnail?.['@width']),
+    hasNoViews: media?.['media:community']?.['media:statistics']?.['@views'] === '0',
+  };
+}
+
+// Only a legacy ?user= feed needs this: otherwise the channel is the one that was asked for.
+const channelIdOf = (feed) =>
+  [
+    textOf(feed.author?.uri).split('/').pop(),
+    textOf(feed['yt:channelId']),
+    `UC${textOf(feed['yt:channelId'])}`,
+  ].find((id) => CHANNEL_ID.test(id));
+
+function readXml(xml) {
+  try {
+    return parser.parse(xml.trimStart(), true).feed;
+  } catch {
+    return undefined;
+  }
+}
+
+export function parseFeed(xml) {
+  const feed = readXml(xml);
+  if (typeof feed !== 'object') throw new Problem('badAnswer');
+  const entries = (feed.entry ?? []).map(readEntry).filter(Boolean);
+  if (feed.entry && !entries.length) throw new Problem('badAnswer');
+  return {
+    channelId: channelIdOf(feed),
+    title: clip(textOf(feed.author?.name) || textOf(feed.title), TITLE_MAX),
+    entries,
+  };
+}
