@@ -1,0 +1,68 @@
+import { compareText, fold } from '../utils/text';
+
+export const NO_FOLDER = 'none';
+
+export const byName = (items) =>
+  items
+    .map((item) => [fold(item.name), item])
+    .sort(([a, first], [b, second]) => compareText(a, b) || compareText(first.id, second.id))
+    .map(([, item]) => item);
+
+// Two channels can list one video. It is shown once.
+export function withoutRepeats(videos) {
+  const ids = new Set();
+  return videos.filter((video) => !ids.has(video.id) && ids.add(video.id));
+}
+
+// `groups` fixes the order, so that marking a video never moves another group. Empty groups are left out.
+export function groupVideos(videos, { groups, groupIdOf }, collapsedGroups) {
+  const members = new Map();
+  for (const video of videos) {
+    const id = groupIdOf(video);
+    if (members.has(id)) members.get(id).push(video);
+    else members.set(id, [video]);
+  }
+  const collapsed = new Set(collapsedGroups);
+  const items = [];
+  for (const group of groups) {
+    const inGroup = members.get(group.id);
+    if (!inGroup) continue;
+    const isCollapsed = collapsed.has(group.key);
+    items.push({ isHeader: true, id: group.key, name: group.name, isCollapsed, videos: inGroup });
+    if (!isCollapsed) for (const video of inGroup) items.push(video);
+  }
+  return items;
+}
+
+export function groupingBy(grouping, channels, folders) {
+  const keyed = (groups) => groups.map(({ id, name }) => ({ id, name, key: `${grouping}:${id}` }));
+  if (grouping === 'channel') return { groups: keyed(channels), groupIdOf: (video) => video.channelId };
+  const folderIds = new Map(channels.map((channel) => [channel.id, channel.folderId]));
+  return {
+    groups: keyed([...folders, { id: NO_FOLDER, name: '' }]),
+    groupIdOf: (video) => folderIds.get(video.channelId),
+  };
+}
+
+export const thisAndOlder = (videos, video) =>
+  videos.filter((other) => other.publishedAt <= video.publishedAt);
+
+// The video after `current` in a list as it once stood, passing over headers and what `isPlayable` refuses.
+export function nextIn(items, current, isPlayable) {
+  const start = items.findIndex((item) => item.id === current.id);
+  for (let index = start + 1; start >= 0 && index < items.length; index++) {
+    if (!items[index].isHeader && isPlayable(items[index])) return items[index];
+  }
+  return undefined;
+}
+
+// Why a list is empty. "All caught up" is said only when there is something to have caught up with.
+export function emptyReason({ view, isSearching, hasChannels, isLoading, hasFailed, hasUnloaded, isQuiet }) {
+  if (!hasChannels) return 'noChannels';
+  if (isLoading) return 'loading';
+  if (isSearching) return 'noMatch';
+  if (view === 'later' || view === 'history') return view;
+  if (hasFailed || hasUnloaded) return 'couldNotRefresh';
+  if (view === 'all') return 'noVideos';
+  return isQuiet ? 'quiet' : 'caughtUp';
+}

@@ -1,0 +1,109 @@
+import { FEED_ENTRIES, OTHER_VIDEOS_KEPT, SHORT_MAX_SEC, VIDEOS_A_PAGE } from '../config/limits';
+import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
+import { isNumber, isText, matching, optional, shape } from '../utils/shape';
+import { compareText, hashOf } from '../utils/text';
+
+// Every video is made here, so that all have one shape and a long list stays quick to walk.
+export const makeVideo = (fields, channelId = fields.channelId, page = fields.page) => ({
+  id: fields.id,
+  channelId,
+  page,
+  title: fields.title,
+  publishedAt: fields.publishedAt,
+  thumbnailUrl: fields.thumbnailUrl || '',
+  durationSec: fields.durationSec || 0,
+  descriptionHash: fields.descriptionHash || 0,
+  isShort: Boolean(fields.isShort),
+  isVertical: Boolean(fields.isVertical),
+  isMembersOnly: Boolean(fields.isMembersOnly),
+  hasNoViews: Boolean(fields.hasNoViews),
+});
+
+export const storedForm = ({ channelId, page, id, title, publishedAt, ...rest }) => ({
+  id,
+  title,
+  publishedAt,
+  ...Object.fromEntries(Object.entries(rest).filter(([, value]) => value)),
+});
+
+const STORED = {
+  id: matching(VIDEO_ID),
+  title: isText,
+  publishedAt: isNumber,
+  thumbnailUrl: optional(isText),
+  durationSec: optional(isNumber),
+};
+export const isStoredVideo = shape(STORED);
+export const isVideo = shape({ ...STORED, channelId: matching(CHANNEL_ID) });
+
+export const isShort = (video) =>
+  video.isShort || (video.isVertical && video.durationSec > 0 && video.durationSec <= SHORT_MAX_SEC);
+
+// What a Watch Later or History record keeps, since another device may never see the video in a feed.
+export const noteOf = (video, at) => ({
+  at,
+  title: video.title,
+  channelId: video.channelId,
+  publishedAt: video.publishedAt,
+  isShort: isShort(video),
+  isMembersOnly: video.isMembersOnly,
+});
+
+export const newestFirst = (a, b) => b.publishedAt - a.publishedAt || compareText(a.id, b.id);
+
+export function mergeSorted(first, second) {
+  const merged = [];
+  let index = 0;
+  for (const video of first) {
+    while (index < second.length && newestFirst(second[index], video) < 0) merged.push(second[index++]);
+    merged.push(video);
+  }
+  return merged.concat(second.slice(index));
+}
+
+const isSameVideo = (a, b) => Object.keys(a).every((key) => a[key] === b[key]);
+
+// A feed holds only the latest entries, so they are merged by id. Gives the videos that are new or changed.
+// New ones fill the channel's last storage page and then start another.
+export function changesFromFeed(known, entries, channelId) {
+  const byId = new Map(known.map((video) => [video.id, video]));
+  let page = known.reduce((last, video) => Math.max(last, video.page), 0);
+  let room = VIDEOS_A_PAGE - known.filter((video) => video.page === page).length;
+  const changes = [];
+  for (const entry of entries) {
+    const before = byId.get(entry.id);
+    if (!before && room-- <= 0) {
+      page++;
+      room = VIDEOS_A_PAGE - 1;
+    }
+    const descriptionHash = entry.description ? hashOf(entry.description) : 0;
+    const fields = { ...before, ...entry, descriptionHash, isShort: entry.isShort || before?.isShort };
+    const video = makeVideo(fields, channelId, before?.page ?? page);
+    if (before && isSameVideo(before, video)) continue;
+    byId.set(video.id, video);
+    const isRewritten = descriptionHash !== (before?.descriptionHash ?? 0);
+    changes.push({ video, isNew: !before, description: isRewritten ? entry.description : undefined });
+  }
+  return changes;
+}
+
+// The members list is as short as any feed, so it says nothing of videos older than its last entry.
+export function changesFromMembers(known, members) {
+  const ids = new Set(members.map((entry) => entry.id));
+  const reach =
+    members.length < FEED_ENTRIES ? -Infinity : Math.min(...members.map((entry) => entry.publishedAt));
+  return known
+    .filter(
+      (video) =>
+        video.isMembersOnly !== ids.has(video.id) && (ids.has(video.id) || video.publishedAt > reach),
+    )
+    .map((video) => ({ ...video, isMembersOnly: ids.has(video.id) }));
+}
+
+export const surplusOf = (videos, isNeeded) =>
+  videos.length <= OTHER_VIDEOS_KEPT
+    ? []
+    : videos
+        .filter((video) => !isNeeded(video))
+        .sort(newestFirst)
+        .slice(OTHER_VIDEOS_KEPT);
