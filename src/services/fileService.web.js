@@ -1,0 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { MINUTE_MS } from '../config/limits';
+
+export const fileService = {
+  async pick() {
+    const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
+    if (canceled) return null;
+    const { file } = assets[0];
+    return { size: file.size, readText: () => file.text() };
+  },
+  async share(name, text) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: 'text/x-opml' }));
+    link.download = name;
+    link.click();
+    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+  },
+};

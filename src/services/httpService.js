@@ -1,0 +1,26 @@
+import axios from 'axios';
+import { FETCH_TIMEOUT_MS } from '../config/limits';
+import { Problem } from '../utils/problem';
+
+// Gives { status, text, url } for any answer, `url` being where redirects led. Throws a Problem for none.
+export async function getText(url, { maxBytes, headers }) {
+  const controller = new AbortController();
+  const response = await axios
+    .get(url, {
+      headers,
+      timeout: FETCH_TIMEOUT_MS,
+      responseType: 'text',
+      transformResponse: [],
+      withCredentials: false,
+      validateStatus: null,
+      signal: controller.signal,
+      onDownloadProgress: ({ loaded, total }) =>
+        Math.max(loaded, total ?? 0) > maxBytes && controller.abort(),
+    })
+    .catch(() => {
+      throw new Problem(controller.signal.aborted ? 'tooLarge' : 'unreachable');
+    });
+  const text = response.data ?? '';
+  if (text.length > maxBytes) throw new Problem('tooLarge');
+  return { status: response.status, text, url: response.request?.responseURL || url };
+}

@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const keyValueService = {
+  keys: () => AsyncStorage.getAllKeys(),
+  async getMany(keys) {
+    // Android answers in its own order.
+    const found = new Map(await AsyncStorage.multiGet(keys));
+    return keys.map((key) => found.get(key) ?? undefined);
+  },
+  setMany: (entries) => AsyncStorage.multiSet(entries),
+  removeMany: (keys) => AsyncStorage.multiRemove(keys),
+  // A phone runs one copy of the app.
+  claim: () => () => {},
+};
