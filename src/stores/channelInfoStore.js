@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+import { CHANNEL_SHARDS } from '../config/limits';
+import { isFlag, isNumber, isText, mapOf, optional, shape } from '../utils/shape';
+import { hashOf } from '../utils/text';
+
+const UNKNOWN = { failCount: 0 };
+const isInfo = shape({
+  title: optional(isText),
+  avatarUrl: optional(isText),
+  lastFetchedAt: optional(isNumber),
+  pageCheckedAt: optional(isNumber),
+  failCount: isNumber,
+  isGone: optional(isFlag),
+  isMembersDue: optional(isFlag),
+});
+
+// What this device knows of each channel: its name, its avatar and how fetching it has gone.
+export function createChannelInfoStore({ vault }) {
+  const store = createStore(() => ({ revision: 0, names: 0 }));
+  const shards = Array.from({ length: CHANNEL_SHARDS }, () => ({}));
+  const infos = new Map();
+
+  function put(id, info) {
+    const number = hashOf(id) % CHANNEL_SHARDS;
+    if (info) {
+      infos.set(id, info);
+      shards[number][id] = info;
+    } else {
+      infos.delete(id);
+      delete shards[number][id];
+    }
+    return number;
+  }
+  const save = (number) =>
+    vault.write(`channels/${number}`, () =>
+      Object.keys(shards[number]).length ? shards[number] : undefined,
+    );
+  const get = (id) => infos.get(id) ?? UNKNOWN;
+
+  // Silent, since a refresh changes thousands. `announce` tells the screens.
+  let hasNewNames = false;
+  function update(id, changes) {
+    hasNewNames ||= 'title' in changes && changes.title !== get(id).title;
+    save(put(id, { ...get(id), ...changes }));
+  }
+  function announce() {
+    const names = hasNewNames ? 1 : 0;
+    hasNewNames = false;
+    store.setState((state) => ({ revision: state.revision + 1, names: state.names + names }));
+  }
+
+  return {
+    store,
+    get,
+    update,
+    announce,
+    ids: () => [...infos.keys()],
+    remove: (id) => save(put(id, undefined)),
+    async load() {
+      const values = await vault.read(vault.keysUnder('channels/'), mapOf(isInfo));
+      for (const value of values) for (const [id, info] of Object.entries(value ?? {})) put(id, info);
+      hasNewNames = true;
+      announce();
+    },
+  };
+}

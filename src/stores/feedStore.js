@@ -1,0 +1,126 @@
+import { createStore } from 'zustand/vanilla';
+import { emptyReason, groupingBy, groupVideos } from '../rules/feedList';
+import { memoLast } from '../utils/memo';
+import { fold } from '../utils/text';
+
+const NO_IDS = new Set();
+
+// The Feed screen's list: a view, searched, sorted and grouped. Uploads that arrive while it is scrolled are
+// `held` back, so that nothing moves under a finger. `jump` asks the list to scroll to an id, or to the top.
+export function createFeedStore({ profiles, family, library, views, videos, search, refresh, channelInfo }) {
+  const store = createStore(() => ({ view: 'unwatched', held: NO_IDS, jump: null }));
+  const foldedTitles = new WeakMap();
+  let isScrolled = false;
+
+  const view = () => store.getState().view;
+  const channels = () => library.channelsOf(profiles.activeId());
+  const foldedTitleOf = (video) =>
+    foldedTitles.get(video) ?? foldedTitles.set(video, fold(video.title)).get(video);
+  const foldedNamesAt = memoLast((list) =>
+    list.map(({ id, name, title }) => [id, fold(`${name}\n${title}`)]),
+  );
+
+  function searcher() {
+    const at = memoLast((list, needle, described, names) => {
+      const named = new Set(names.filter(([, name]) => name.includes(needle)).map(([id]) => id));
+      return list.filter(
+        (video) =>
+          named.has(video.channelId) || described.has(video.id) || foldedTitleOf(video).includes(needle),
+      );
+    });
+    return (list) => {
+      const { needle, described } = search.store.getState();
+      return needle ? at(list, needle, described, foldedNamesAt(channels())) : list;
+    };
+  }
+  const searchView = searcher();
+  const searchAll = searcher();
+  const found = () => searchView(views[view()]());
+
+  // History is always last opened first.
+  const isArrangeable = () => view() !== 'history';
+  const shownAt = memoLast((list, held, isReversed) => {
+    const shown = held.size ? list.filter((video) => !held.has(video.id)) : list;
+    return isReversed ? [...shown].reverse() : shown;
+  });
+  const shown = () =>
+    shownAt(found(), store.getState().held, isArrangeable() && profiles.preferences().sort === 'oldest');
+
+  const groupingAt = memoLast(groupingBy);
+  const groupedAt = memoLast(groupVideos);
+  function items() {
+    const { grouping, collapsedGroups } = profiles.preferences();
+    if (grouping === 'none' || !isArrangeable()) return shown();
+    return groupedAt(
+      shown(),
+      groupingAt(grouping, channels(), library.foldersOf(profiles.activeId())),
+      collapsedGroups,
+    );
+  }
+
+  const toTop = (changes) => store.setState({ held: NO_IDS, jump: {}, ...changes });
+  const openDefaultView = () => toTop({ view: profiles.preferences().defaultView });
+
+  videos.store.subscribe(({ arrived }, before) => {
+    if (arrived === before.arrived || !arrived.length) return;
+    if (search.store.getState().needle) search.renew();
+    if (isScrolled && (view() === 'unwatched' || view() === 'all')) {
+      store.setState(({ held }) => ({ held: new Set([...held, ...arrived]) }));
+    }
+  });
+  search.store.subscribe(({ needle }, before) => needle !== before.needle && toTop());
+  profiles.onSwitch(openDefaultView);
+
+  function whyEmpty() {
+    const { isRunning, rounds, trouble } = refresh.store.getState();
+    const asked = channels().filter(({ id }) => library.refreshable().has(id) && !channelInfo.get(id).isGone);
+    const unloaded = asked.filter(({ id }) => !channelInfo.get(id).lastFetchedAt).length;
+    const isFromFeeds = view() === 'unwatched' || view() === 'all';
+    const { needle, isScanning } = search.store.getState();
+    const isWaiting = isFromFeeds && !needle && unloaded > 0 && (isRunning || !rounds);
+    return emptyReason({
+      view: view(),
+      isSearching: Boolean(needle),
+      hasChannels: channels().length > 0,
+      isLoading: !videos.store.getState().isLoaded || isScanning || isWaiting,
+      hasFailed: Boolean(trouble),
+      hasUnloaded: unloaded > 0 || !channels().some(({ id }) => channelInfo.get(id).lastFetchedAt),
+      isQuiet: views.recent().length === 0,
+    });
+  }
+
+  return {
+    store,
+    view,
+    shown,
+    items,
+    isArrangeable,
+    openDefaultView,
+    emptyReason: () => (items().length ? null : whyEmpty()),
+    heldCount: () => found().length - shown().length,
+    matchesInAll: () => searchAll(views.all()).length,
+    setView: (name) => toTop({ view: name }),
+    arrange(name, value) {
+      family.setPreference(profiles.activeId(), name, value);
+      if (name !== 'layout') toTop();
+    },
+    toggleGroup(key) {
+      const collapsed = profiles.preferences().collapsedGroups;
+      const next = collapsed.includes(key) ? collapsed.filter((other) => other !== key) : [...collapsed, key];
+      family.setPreference(profiles.activeId(), 'collapsedGroups', next);
+    },
+    setScrolled(value) {
+      isScrolled = value;
+      if (!value && store.getState().held.size) store.setState({ held: NO_IDS });
+    },
+    showHeld() {
+      const { held } = store.getState();
+      const isHeld = (video) => held.has(video.id);
+      store.setState({ held: NO_IDS });
+      const first = items().find((item) =>
+        item.isHeader ? item.isCollapsed && item.videos.some(isHeld) : isHeld(item),
+      );
+      store.setState({ jump: { id: first?.id } });
+    },
+  };
+}

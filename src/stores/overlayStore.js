@@ -1,0 +1,53 @@
+import { createStore } from 'zustand/vanilla';
+import { TOAST_MS } from '../config/limits';
+
+const NONE = { sheet: null, dialog: null, toast: null };
+
+// What floats above the screens: at most one sheet, one dialog and one toast.
+export function createOverlayStore({ services }) {
+  const store = createStore(() => NONE);
+  let cancelToast;
+
+  function dismissToast() {
+    cancelToast?.();
+    store.setState({ toast: null });
+  }
+  function closePrompts() {
+    const { dialog, sheet } = store.getState();
+    if (!dialog && !sheet) return;
+    store.setState({ sheet: null, dialog: null });
+    dialog?.answer(undefined);
+  }
+
+  return {
+    store,
+    dismissToast,
+    closePrompts,
+    // `toast` is { key, values, undo }: a locale key, so that stores hold no sentence.
+    toast(toast) {
+      cancelToast?.();
+      cancelToast = services.clock.after(TOAST_MS, dismissToast);
+      store.setState({ toast });
+    },
+    undo() {
+      const undo = store.getState().toast?.undo;
+      dismissToast();
+      undo?.();
+    },
+    showSheet: (sheet) => store.setState({ sheet }),
+    // Gives the value of the button that was pressed, or undefined if the dialog was dismissed.
+    ask: (dialog) =>
+      new Promise((resolve) => {
+        closePrompts();
+        const answer = (value) => {
+          store.setState({ dialog: null });
+          resolve(value);
+        };
+        store.setState({ dialog: { ...dialog, answer } });
+      }),
+    clear() {
+      closePrompts();
+      dismissToast();
+    },
+  };
+}

@@ -1,0 +1,132 @@
+import { createStore } from 'zustand/vanilla';
+import { isExpiredTombstone, winnerOf, withoutQueue } from '../rules/merge';
+import {
+  addressOf,
+  isKnownRecord,
+  isValidRecord,
+  RECORD_KINDS,
+  recordIdOf,
+  revise,
+  shardOf,
+} from '../rules/records';
+import { listOf } from '../utils/shape';
+
+const NOTHING = new Map();
+
+// Everything that a person made, as sync-ready records. The maps change in place, so that an edit costs the same
+// in any library; the state holds one revision number for each kind, and `edits`, a count of local commits.
+export function createRecordStore({ services, vault }) {
+  const store = createStore(() => ({
+    edits: 0,
+    ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, 0])),
+  }));
+  const shards = new Map();
+  const tables = new Map(RECORD_KINDS.map((kind) => [kind, new Map()]));
+
+  const mapIn = (parent, key) => parent.get(key) ?? parent.set(key, new Map()).get(key);
+  const versionAt = (address) => shards.get(shardOf(address))?.get(recordIdOf(address));
+
+  function put(address, record) {
+    const shard = mapIn(shards, shardOf(address));
+    if (record) shard.set(record.recordId, record);
+    else shard.delete(recordIdOf(address));
+    const table = mapIn(tables.get(address.kind), address.profileId);
+    if (record && !record.deleted) table.set(address.subject, record);
+    else table.delete(address.subject);
+  }
+
+  function save(addresses) {
+    for (const key of new Set(addresses.map(shardOf))) {
+      vault.write(key, () => (shards.get(key).size ? [...shards.get(key).values()] : undefined));
+    }
+  }
+
+  function announce(kinds, extra) {
+    const state = store.getState();
+    store.setState({
+      ...Object.fromEntries([...new Set(kinds)].map((kind) => [kind, state[kind] + 1])),
+      ...extra,
+    });
+  }
+
+  function takeIfNewer(record) {
+    const address = addressOf(record.recordId);
+    const mine = versionAt(address);
+    if (mine && winnerOf(mine, record) === mine) return null;
+    put(address, record);
+    return address;
+  }
+
+  function all() {
+    const records = [];
+    for (const shard of shards.values()) for (const record of shard.values()) records.push(record);
+    return records;
+  }
+
+  // Replaces those of `records` that have not been edited since they were read.
+  function replaceUnedited(records, replacementOf) {
+    return records.flatMap((record) => {
+      const address = addressOf(record.recordId);
+      if (versionAt(address) !== record) return [];
+      put(address, replacementOf(record));
+      return [address];
+    });
+  }
+
+  return {
+    store,
+    all,
+    revision: (kind) => store.getState()[kind],
+    // A profile's live records of one kind, by subject (a channel, folder or video id, or a preference's name).
+    table: (kind, profileId) => tables.get(kind).get(profileId) ?? NOTHING,
+    profileIds: () => [...tables.get('profile')].filter(([, table]) => table.size).map(([id]) => id),
+    hasEverHad: (kind) => tables.get(kind).size > 0,
+    isComplete: () => !vault.hasUnreadable('records/'),
+
+    async load() {
+      const values = await vault.read(vault.keysUnder('records/'), listOf(isValidRecord));
+      const expired = [];
+      const now = services.clock.now();
+      for (const record of values.flatMap((records) => records ?? []).filter(isKnownRecord)) {
+        takeIfNewer(record);
+        // A deletion that the sync file has yet to hear of is kept, however old.
+        if (isExpiredTombstone(record, now) && record.queued !== 'edit') expired.push(record);
+      }
+      save(replaceUnedited(expired, () => undefined));
+      announce(RECORD_KINDS);
+    },
+
+    // Each edit is { kind, profileId, subject, fields }. Null fields delete the record.
+    commit(edits) {
+      const now = services.clock.now();
+      const changes = edits.filter((edit) => {
+        const previous = versionAt(edit);
+        if (!edit.fields && (!previous || previous.deleted)) return false;
+        put(edit, revise(previous, edit, now));
+        return true;
+      });
+      if (!changes.length) return;
+      save(changes);
+      announce(
+        changes.map((edit) => edit.kind),
+        { edits: store.getState().edits + 1 },
+      );
+    },
+
+    // The outcome of a sync: `sent` are the local records that the file now accounts for.
+    settle({ incoming, forgotten, sent }) {
+      const changed = [
+        ...incoming.map(takeIfNewer).filter(Boolean),
+        ...replaceUnedited(forgotten, () => undefined),
+      ];
+      save([
+        ...changed,
+        ...replaceUnedited(
+          sent.filter((record) => record.queued),
+          withoutQueue,
+        ),
+      ]);
+      if (changed.length) announce(changed.map((address) => address.kind));
+    },
+  };
+}
