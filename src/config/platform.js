@@ -36,3 +36,16 @@ export const thumbnailUrl = (videoId, isLarge) =>
 
 export const PLAYER_STATE = { unstarted: -1, ended: 0, playing: 1, paused: 2, buffering: 3, cued: 5 };
 export const PLAYER_ERRORS = { 100: 'removed', 101: 'notEmbeddable', 150: 'notEmbeddable' };
+export const QUALITY_NAMES = new Map(
+  Object.entries({
+    tiny: '144p',
+    small: '240p',
+    medium: '360p',
+    large: '480p',
+    hd720: '720p',
+    hd1080: '1080p',
+    hd1440: '1440p',
+    hd2160: '2160p',
+    highres: '4K+',
+  }),
+);

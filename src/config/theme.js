@@ -1,6 +1,7 @@
 const OVER_VIDEO = {
   video: '#000000',
   onVideo: '#FFFFFF',
+  progress: '#FFB85C',
   videoShade: 'rgba(0, 0, 0, 0.75)',
   scrim: 'rgba(0, 0, 0, 0.55)',
 };

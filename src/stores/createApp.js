@@ -88,6 +88,7 @@ export function createApp(services, { firstProfileName }) {
   ]) {
     store?.subscribe(() => changes.setState(({ count }) => ({ count: count + 1 })));
   }
+  app.setAsideUnreadable = async () => app.pass.guarded(vault.setAside)();
   profiles.onSwitch(app.overlay.clear);
   premium.store.subscribe(app.player.review);
 

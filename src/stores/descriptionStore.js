@@ -13,7 +13,7 @@ export function createDescriptionStore({ vault }) {
   return {
     store,
     readPages,
-    keys: () => vault.keysUnder('descriptions/'),
+    pageKeys: () => vault.keysUnder('descriptions/'),
     of: async (video) => (await readPages([descriptionKeyOf(video)]))[0]?.[video.id] ?? '',
     // `changes` are [video, text] pairs; no text removes it. The caller runs one update of a channel at a time.
     async prepare(changes) {

@@ -29,7 +29,13 @@ export function createPlayerStore({
   presence,
   overlay,
 }) {
-  const store = createStore(() => ({ opening: null, video: null, isFullScreen: false, ...FRESH }));
+  const store = createStore(() => ({
+    opening: null,
+    video: null,
+    isFullScreen: false,
+    isInPip: false,
+    ...FRESH,
+  }));
   const time = createStore(() => ({ sec: 0, durationSec: 0 }));
   let playback = null;
   let queue = { items: [], view: '' };
@@ -111,9 +117,13 @@ export function createPlayerStore({
     else fail('offline');
   }
 
+  // The same video again, at its saved place.
+  const retry = () => start(get().video, { isByHand: playback?.byHand?.watched === false });
+
   function close() {
     leave();
-    if (get().opening) store.setState({ ...FRESH, opening: null, video: null, isFullScreen: false });
+    if (get().opening)
+      store.setState({ ...FRESH, opening: null, video: null, isFullScreen: false, isInPip: false });
   }
 
   function onSample(sample) {
@@ -201,11 +211,12 @@ export function createPlayerStore({
     },
     playNext: () => next() && start(next()),
     replay: () => start(get().video, { isFromStart: true }),
-    // After a failure or the death of the WebView's process: the same video again, at its saved place.
+    retry,
+    // The WebView's process died or its page was replaced. A finished video is not played again unasked.
     reload() {
       if (!playback) return;
       if (get().state === PLAYER_STATE.ended || playback.written.watched) close();
-      else start(get().video, { isByHand: playback.byHand?.watched === false });
+      else retry();
     },
     seek(seconds) {
       command('seek', seconds);
@@ -213,6 +224,7 @@ export function createPlayerStore({
     },
     togglePlay: () =>
       command([PLAYER_STATE.playing, PLAYER_STATE.buffering].includes(get().state) ? 'pause' : 'play'),
+    isOnlyVideo: () => get().isFullScreen || get().isInPip,
     setFullScreen: (isFullScreen) => store.setState({ isFullScreen }),
   };
 }

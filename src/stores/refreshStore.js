@@ -161,6 +161,7 @@ export function createRefreshStore({ services, vault, presence, library, videos,
     accept,
     learnMembers,
     load: pace.load,
+    mainRound: async () => running,
     runIfStale: () => hasElapsed(lastRoundAt, REFRESH_EVERY_MS, services.clock.now()) && run(),
     runForUnfetched() {
       const only = [...library.refreshable()].filter((id) => !channelInfo.get(id).lastFetchedAt);

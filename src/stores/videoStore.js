@@ -132,7 +132,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
         change(channelId, NONE, ofChannel(channelId));
         byChannel.delete(channelId);
       }
-      descriptions.keys().filter(isOrphan).forEach(descriptions.remove);
+      descriptions.pageKeys().filter(isOrphan).forEach(descriptions.remove);
       channelInfo
         .ids()
         .filter((id) => !isFollowed(id))

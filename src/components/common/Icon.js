@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useColors } from '../../context/look';
+
+export function Icon({ name, size = 22, tone = 'text' }) {
+  const color = useColors()[tone];
+  // The size is fixed so that nothing moves when the font arrives.
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={color}
+      style={{ width: size, height: size, lineHeight: size }}
+      aria-hidden
+    />
+  );
+}

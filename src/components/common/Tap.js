@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { TARGET } from '../../config/theme';
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET },
+  dimmed: { opacity: 0.55 },
+});
+
+// Whatever can be pressed: a role, a thumb-sized target, and a sign that it was.
+export function Tap({ style, label, role = 'button', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...props}
+      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { CHOICES } from '../../rules/preferences';
+
+export const choiceLabel = (t, name, value) => t(`${name === 'defaultView' ? 'view' : name}.${value}`);
+
+// The sheet for one preference, in the Feed and in Settings alike.
+export const choiceSheet = (t, name, current, choose) => ({
+  title: t(`preference.${name}`),
+  options: CHOICES[name].map((value) => ({
+    testID: `${name}-${value}`,
+    title: choiceLabel(t, name, value),
+    isSelected: value === current,
+    onPress: () => choose(value),
+  })),
+});

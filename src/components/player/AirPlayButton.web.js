@@ -1,0 +1,2 @@
+// A browser has no output picker to offer.
+export const AirPlayButton = () => null;

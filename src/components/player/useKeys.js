@@ -1,0 +1,2 @@
+// Phones have no player shortcuts.
+export function useKeys() {}

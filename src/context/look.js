@@ -1,0 +1,24 @@
+import { createContext, useContext, useMemo } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { ACCENT_NAMES, paletteFor } from '../config/theme';
+import { useAppValue } from './appContext';
+
+const LookContext = createContext(paletteFor('light', ACCENT_NAMES[0]));
+
+export function LookProvider({ children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const accent = useAppValue((app) => app.profiles.preferences().accent);
+  const colors = useMemo(() => paletteFor(scheme, accent), [scheme, accent]);
+  return <LookContext value={colors}>{children}</LookContext>;
+}
+
+export const useColors = () => useContext(LookContext);
+
+// Gives a hook whose stylesheet is built once for each palette.
+export function makeStyles(build) {
+  const sheets = new WeakMap();
+  return function useStyles() {
+    const colors = useColors();
+    return sheets.get(colors) ?? sheets.set(colors, StyleSheet.create(build(colors))).get(colors);
+  };
+}

@@ -1,0 +1,68 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Covered } from '../components/common/Covered';
+import { Dialog } from '../components/common/Dialog';
+import { CrashGuard, Halt } from '../components/common/Halt';
+import { Sheet } from '../components/common/Sheet';
+import { AppContext, useApp, useAppState } from '../context/appContext';
+import { LookProvider, useColors } from '../context/look';
+import { Tabs } from './Tabs';
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+function Shell({ relaunch }) {
+  const { pass } = useApp();
+  const colors = useColors();
+  const { left, right } = useSafeAreaInsets();
+  const { isReady, halt, session, sheet, dialog, isOnlyVideo } = useAppState(
+    ({ status, vault, profiles, overlay, player }) => ({
+      isReady: status.getState().isReady,
+      halt: vault.store.getState().isTakenOver ? 'takenOver' : status.getState().problem,
+      session: profiles.store.getState().session,
+      sheet: overlay.store.getState().sheet,
+      dialog: overlay.store.getState().dialog,
+      isOnlyVideo: player.isOnlyVideo(),
+    }),
+  );
+  if (halt) return <Halt reason={halt} onRetry={relaunch} />;
+
+  function noteTouch() {
+    pass.touch();
+    return false;
+  }
+
+  return (
+    <View
+      style={[styles.fill, { backgroundColor: isOnlyVideo ? colors.video : colors.background }]}
+      onStartShouldSetResponderCapture={noteTouch}
+    >
+      <StatusBar style="auto" hidden={isOnlyVideo} />
+      <Covered
+        role="main"
+        isCovered={Boolean(sheet || dialog)}
+        style={[styles.fill, { paddingLeft: left, paddingRight: right }]}
+      >
+        {/* A new key throws away every screen of the profile before. */}
+        {isReady && <Tabs key={session} relaunch={relaunch} />}
+      </Covered>
+      {sheet && <Sheet key={sheet.title} {...sheet} />}
+      {dialog && <Dialog key={dialog.title} {...dialog} />}
+    </View>
+  );
+}
+
+export const Root = ({ app, relaunch }) => (
+  <AppContext value={app}>
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <LookProvider>
+          <CrashGuard onRetry={relaunch}>
+            <Shell relaunch={relaunch} />
+          </CrashGuard>
+        </LookProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  </AppContext>
+);

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { Group } from '../components/common/Rows';
+import { Screen } from '../components/common/Screen';
+import { ProfileRow } from '../components/parent/ProfileRow';
+import { useApp, useAppValue } from '../context/appContext';
+
+export function ProfileListScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { premium, profiles } = useApp();
+  const all = useAppValue(profiles.all);
+  const add = () =>
+    premium.isActive()
+      ? navigation.navigate('ProfileForm')
+      : navigation.navigate('Paywall', { reason: 'profiles' });
+  return (
+    <Screen title={t('tab.profiles')} onBack={navigation.goBack}>
+      <Group note={t('profile.listNote')}>
+        {all.map((profile) => (
+          <ProfileRow
+            key={profile.id}
+            testID={`edit-${profile.name}`}
+            profile={profile}
+            onPress={() => navigation.navigate('Profile', { profileId: profile.id })}
+          />
+        ))}
+      </Group>
+      <Button testID="profile-add" icon="add" title={t('profile.add')} onPress={add} />
+    </Screen>
+  );
+}
