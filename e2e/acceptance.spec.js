@@ -71,7 +71,9 @@ test('check 6: a Short is hidden in one profile and visible in another', async (
   await expect.poll(me.rowIds).toEqual(['slowloaf000', 'slowloaf001', 'slowloaf003']);
 });
 
-test('check 7: in a kid profile a wrong sum is refused and the right one opens the switcher', async ({ me }) => {
+test('check 7: in a kid profile a wrong sum is refused and the right one opens the switcher', async ({
+  me,
+}) => {
   await me.handToChild();
   await me.press('tab-profiles');
   await me.type('parent-input', String((await me.sum()) + 1));
@@ -92,14 +94,23 @@ test('check 8: a child’s Player has no share, open or links', async ({ me }) =
   await expect(me.at('player').getByRole('link')).toHaveCount(0);
 });
 
-test('check 9: three channels in two groups import, and export as an equivalent file', async ({ me, standIn }) => {
+test('check 9: three channels in two groups import, and export as an equivalent file', async ({
+  me,
+  standIn,
+}) => {
   const [bench, loaf, orbit] = standIn.channels;
   await me.openSettings();
   await me.importList(opmlOf({ Making: [bench, loaf], Science: [orbit] }));
   await expect(me.at('import-report')).toContainText('3 added');
   const [download] = await Promise.all([me.page.waitForEvent('download'), me.press('settings-export')]);
   const exported = fs.readFileSync(await download.path(), 'utf8');
-  expect(exported.match(/(?<=folder" text=")\w+|(?<=channel_id=)[\w-]+/g)).toEqual(['Making', bench.id, loaf.id, 'Science', orbit.id]);
+  expect(exported.match(/(?<=folder" text=")\w+|(?<=channel_id=)[\w-]+/g)).toEqual([
+    'Making',
+    bench.id,
+    loaf.id,
+    'Science',
+    orbit.id,
+  ]);
   await me.press('tab-channels');
   await expect(me.page.getByText('Making (2)')).toBeVisible();
   await expect(me.page.getByText('Science (1)')).toBeVisible();
@@ -109,7 +120,9 @@ test('check 10: offline, the saved feed shows with a banner and a mark lasts', a
   await me.follow('slowloaf');
   // The site stands for the installed app, so it stays reachable while the platform and the network do not.
   await page.route('**/platform/**', (route) => route.abort());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { get: () => !sessionStorage.offline }));
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { get: () => !sessionStorage.offline }),
+  );
   await page.evaluate(() => sessionStorage.setItem('offline', 'yes'));
   await page.reload();
   await expect(me.at('feed-banner')).toContainText('Offline');
@@ -126,7 +139,9 @@ test('check 10: offline, the saved feed shows with a banner and a mark lasts', a
 
 test('check 11: layout, grouping and a collapsed group survive a restart', async ({ me, standIn }) => {
   await me.openSettings();
-  await me.importList(opmlOf({ Making: [standIn.channel('benchnotes')], Food: [standIn.channel('slowloaf')] }));
+  await me.importList(
+    opmlOf({ Making: [standIn.channel('benchnotes')], Food: [standIn.channel('slowloaf')] }),
+  );
   await me.press('tab-feed');
   await me.choose('layout', 'grid');
   await me.choose('grouping', 'folder');
@@ -135,7 +150,10 @@ test('check 11: layout, grouping and a collapsed group survive a restart', async
   await me.page.reload();
   await expect(me.at('group-Making')).toHaveAttribute('aria-expanded', 'false');
   await expect.poll(me.rowIds).toEqual(['slowloaf000', 'slowloaf001', 'slowloaf003']);
-  const [first, second] = [await me.at('video-slowloaf000').boundingBox(), await me.at('video-slowloaf001').boundingBox()];
+  const [first, second] = [
+    await me.at('video-slowloaf000').boundingBox(),
+    await me.at('video-slowloaf001').boundingBox(),
+  ];
   expect(second.y).toBe(first.y);
 });
 
@@ -145,7 +163,10 @@ test('check 12: after a reinstall, Restore brings back the one-time Premium', as
   const url = page.url();
   await page.goto('about:blank');
   const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin: new URL(url).origin, storageTypes: 'indexeddb' });
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(url).origin,
+    storageTypes: 'indexeddb',
+  });
   await page.goto(url);
   await me.openSettings();
   await me.press('settings-premium');

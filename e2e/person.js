@@ -16,7 +16,8 @@ exports.personAt = (page) => {
     const [a, b] = (await at('parent-question').innerText()).match(/\d+/g).map(Number);
     return a + b;
   }
-  const passCheck = async (pin) => (pin ? at('parent-input').fill(pin) : type('parent-input', String(await sum())));
+  const passCheck = async (pin) =>
+    pin ? at('parent-input').fill(pin) : type('parent-input', String(await sum()));
 
   const person = {
     page,
@@ -140,7 +141,11 @@ exports.personAt = (page) => {
 
 // `groups` maps a folder's name, or '' for none, to channels.
 exports.opmlOf = (groups) => {
-  const outline = ({ id, title }) => `<outline text="${title}" xmlUrl="https://www.youtube.com/feeds/videos.xml?channel_id=${id}"/>`;
-  const group = ([name, channels]) => (name ? `<outline text="${name}">${channels.map(outline).join('')}</outline>` : channels.map(outline).join(''));
+  const outline = ({ id, title }) =>
+    `<outline text="${title}" xmlUrl="https://www.youtube.com/feeds/videos.xml?channel_id=${id}"/>`;
+  const group = ([name, channels]) =>
+    name
+      ? `<outline text="${name}">${channels.map(outline).join('')}</outline>`
+      : channels.map(outline).join('');
   return `<opml version="1.0"><body>${Object.entries(groups).map(group).join('')}</body></opml>`;
 };

@@ -2,7 +2,12 @@ const AxeBuilder = require('@axe-core/playwright').default;
 const { expect, test } = require('./fixtures');
 const { opmlOf } = require('./person');
 
-const SIZES = [[320, 568], [390, 844], [844, 390], [1024, 768]];
+const SIZES = [
+  [320, 568],
+  [390, 844],
+  [844, 390],
+  [1024, 768],
+];
 
 // Visits every screen and scans it. With SCREENSHOTS=<folder> it also saves a picture of each.
 async function tour(me, standIn, look) {
@@ -23,7 +28,12 @@ async function tour(me, standIn, look) {
   await me.press('tab-settings');
   await me.buy();
   const named = (...handles) => handles.map(standIn.channel);
-  await me.importList(opmlOf({ Science: named('smallorbit', 'plainproofs'), Home: named('slowloaf', 'balconyfarm', 'closeddown') }));
+  await me.importList(
+    opmlOf({
+      Science: named('smallorbit', 'plainproofs'),
+      Home: named('slowloaf', 'balconyfarm', 'closeddown'),
+    }),
+  );
   await look('06-settings');
   await me.at('import-report').getByRole('button').click();
   await me.press('settings-buttons');
@@ -82,16 +92,26 @@ async function tour(me, standIn, look) {
 
 for (const [width, height] of SIZES) {
   for (const colorScheme of ['light', 'dark']) {
-    test(`every screen fits ${width}x${height} and passes an accessibility scan, ${colorScheme}`, async ({ me, page, standIn }) => {
+    test(`every screen fits ${width}x${height} and passes an accessibility scan, ${colorScheme}`, async ({
+      me,
+      page,
+      standIn,
+    }) => {
       test.slow();
       await page.setViewportSize({ width, height });
       await page.emulateMedia({ colorScheme });
       await tour(me, standIn, async (name) => {
         // Sheets slide and pictures load.
         await page.waitForTimeout(400);
-        if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}-${colorScheme}-${name}.png` });
-        const scan = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
-        const found = (await scan.analyze()).violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/class="[^"]*"/, '').slice(0, 200)}`);
+        if (process.env.SCREENSHOTS)
+          await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}-${colorScheme}-${name}.png` });
+        const scan = new AxeBuilder({ page })
+          .setLegacyMode()
+          .options({ iframes: false })
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
+        const found = (await scan.analyze()).violations.map(
+          ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/class="[^"]*"/, '').slice(0, 200)}`,
+        );
         expect.soft(found, name).toEqual([]);
         expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(width);
       });

@@ -104,7 +104,7 @@ exports.botCheckPage = () => page('<form><div class="g-recaptcha"></div></form>'
 // A landscape whose colours and hills follow from the id.
 exports.picture = (id) => {
   const seed = [...id].reduce((total, character) => (total * 31 + character.charCodeAt(0)) % 99991, 7);
-  const hue = (seed * 47) % 360;
+  const hue = (seed * seed * 47) % 359;
   const hill = (y, light, turn) =>
     `<path d="M0 ${y} Q${60 + ((seed * turn) % 160)} ${y - 90} 260 ${y} T520 ${y - 10} V360 H0Z" fill="hsl(${hue + turn * 9} 35% ${light}%)"/>`;
   return (

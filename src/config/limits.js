@@ -14,7 +14,8 @@ export const SHORT_MAX_SEC = 60;
 export const FEED_ENTRIES = 15;
 export const FIRST_SCREEN_ITEMS = 24;
 export const SEARCH_CACHE_CHARS = 24 * MEGABYTE;
-export const TOAST_MS = 8 * SECOND_MS;
+export const TOAST_MS = 5 * SECOND_MS;
+export const UNDO_MS = 8 * SECOND_MS;
 
 // Refresh
 export const FETCHES_AT_ONCE = 6;

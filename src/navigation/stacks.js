@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Covered } from '../components/common/Covered';
 import { AddChannelScreen } from '../screens/AddChannelScreen';
 import { ButtonsScreen } from '../screens/ButtonsScreen';
 import { ChannelsScreen } from '../screens/ChannelsScreen';
@@ -41,12 +43,32 @@ const PARENT_SCREENS = {
   Pin: () => PinScreen,
 };
 
-const screensOf = (screens, layout) =>
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  unseen: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});
+
+// A browser leaves the screens behind in the page, where the keyboard could still reach them.
+function Page({ children }) {
+  const isFocused = useIsFocused();
+  return (
+    <Covered isCovered={!isFocused} style={[styles.page, !isFocused && styles.unseen]}>
+      {children}
+    </Covered>
+  );
+}
+const plainly = ({ children }) => <Page>{children}</Page>;
+
+const screensOf = (screens, layout = plainly) =>
   Object.entries(screens).map(([name, load]) => (
     <Stack.Screen key={name} name={name} getComponent={load} layout={layout} />
   ));
 
-const unlessAdult = ({ route, children }) => <GuardUnlessAdult area={route.key}>{children}</GuardUnlessAdult>;
+const unlessAdult = ({ route, children }) => (
+  <Page>
+    <GuardUnlessAdult area={route.key}>{children}</GuardUnlessAdult>
+  </Page>
+);
 
 const OpenStack = ({ first }) => (
   <Stack.Navigator screenOptions={OPTIONS}>

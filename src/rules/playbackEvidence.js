@@ -5,6 +5,8 @@ import { PLAYER_STATE } from '../config/platform';
 // sorts its samples into runs, one for each duration seen, and keeps a belief (`length`) of which is the video's.
 
 const GROWTHS_THAT_MEAN_LIVE = 2;
+// A stream grows by a segment at a time. A larger jump is an ad or the video after one.
+const GROWTH_STEP_MAX_SEC = 8;
 const IDLE_SAMPLES_BEFORE_ASKING = 4;
 const LANDED_AFTER_SEC = 5;
 
@@ -22,7 +24,7 @@ const hasGrown = (last, { time, duration }) =>
   Boolean(last) &&
   time >= last.time &&
   duration > last.duration + 0.2 &&
-  duration - last.duration <= time - last.time + WATCHED_MARGIN_SEC;
+  duration - last.duration <= GROWTH_STEP_MAX_SEC;
 
 function advanceRun(before, { state, time, duration }, savedSec) {
   const isEarly = !isNearEnd(time, duration);

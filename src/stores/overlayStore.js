@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { TOAST_MS } from '../config/limits';
+import { TOAST_MS, UNDO_MS } from '../config/limits';
 
 const NONE = { sheet: null, dialog: null, toast: null };
 
@@ -26,7 +26,7 @@ export function createOverlayStore({ services }) {
     // `toast` is { key, values, undo }: a locale key, so that stores hold no sentence.
     toast(toast) {
       cancelToast?.();
-      cancelToast = services.clock.after(TOAST_MS, dismissToast);
+      cancelToast = services.clock.after(toast.undo ? UNDO_MS : TOAST_MS, dismissToast);
       store.setState({ toast });
     },
     undo() {

@@ -27,7 +27,7 @@ export function createSearchStore({ descriptions, library, profiles }) {
     const ids = new Set();
     const { subscriptions } = library.viewer();
     const unread = descriptions
-      .keys()
+      .pageKeys()
       .filter((key) => !cache.has(key) && subscriptions.has(key.split('/')[1]));
     isInUse = true;
     cache.forEach((page) => collect(page, needle, ids));

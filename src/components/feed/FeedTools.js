@@ -30,7 +30,16 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minWidth: 0, minHeight: TARGET, paddingHorizontal: 8, fontSize: 16, color: colors.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: 8,
+    marginLeft: 4,
+    borderRadius: 12,
+    fontSize: 16,
+    color: colors.text,
+  },
 }));
 
 function SearchField() {

@@ -95,7 +95,7 @@ export const VideoCard = memo(function VideoCard({ video, layout }) {
                 kind="title"
                 tone={watched ? 'secondary' : 'text'}
                 numberOfLines={2}
-                style={styles.twoLines}
+                style={layout !== 'large' && styles.twoLines}
               >
                 {video.title}
               </Txt>

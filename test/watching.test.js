@@ -1,0 +1,183 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { makeChannel } from '../dev/standIn/channels';
+import * as format from '../src/utils/format';
+import { NOW, phoneFollowing } from './phone';
+import {
+  doing,
+  embed,
+  has,
+  lastCommand,
+  pageConfig,
+  post,
+  press,
+  pressText,
+  rowIds,
+  show,
+  type,
+} from './screen';
+
+const LOAF = ['slowloaf000', 'slowloaf001', 'slowloaf003'];
+
+async function playing() {
+  const phone = await show(await phoneFollowing('slowloaf'));
+  await press('video-slowloaf000');
+  await post({ time: 0, rates: [1, 2] });
+  return phone;
+}
+
+test('check 1: a pasted video link previews its channel, and Follow fills Unwatched', async () => {
+  const phone = await show(await phoneFollowing());
+  phone.clipboard = 'https://youtu.be/slowloaf001?si=x';
+  await press('welcome-paste');
+  await pressText('Paste');
+  expect(screen.getByTestId('add-preview')).toHaveTextContent(/Slow Loaf.*Rye bread/);
+  await press('add-follow');
+  expect(rowIds()).toEqual(LOAF);
+});
+
+test('a link with no channel says so, and Suggested follows the device’s region', async () => {
+  await show(await phoneFollowing());
+  await press('welcome-paste');
+  await type('add-input', 'https://example.org/watch?v=slowloaf001');
+  expect(screen.getByText("Couldn't find a channel in that link.")).toBeOnTheScreen();
+  await pressText('Suggested');
+  expect(has(`choice-${require('../src/data/suggestedChannels.json').DE[0].id}`)).toBe(true);
+});
+
+test('check 3: a video played to its end leaves Unwatched and is in History as watched', async () => {
+  await playing();
+  await post({ state: 0, time: 900 });
+  expect(screen.getByTestId('end-card')).toHaveTextContent(/Watched.*Undo.*Replay.*Crème brûlée/);
+  await press('player-close');
+  expect(rowIds()).toEqual(LOAF.slice(1));
+  await press('view-picker');
+  await press('view-history');
+  expect(screen.getByTestId('video-slowloaf000')).toHaveTextContent(/Watched/);
+});
+
+test('check 4: stopped at 4:12 it reopens there, and so it does if the system kills the WebView', async () => {
+  await playing();
+  await post({ state: 2, time: 252.3 });
+  await press('player-close');
+  await press('video-slowloaf000');
+  expect(pageConfig().startSec).toBe(252);
+  await post({ time: 300 });
+  await doing(embed()[Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone']);
+  expect(pageConfig().startSec).toBe(300);
+});
+
+test('check 5: "12:30" in a description seeks to 750 s, and its link opens outside', async () => {
+  const phone = await playing();
+  await doing(() => fireEvent.press(screen.getAllByText('12:30').at(-1)));
+  expect(lastCommand()).toEqual(['seek', 750]);
+  await pressText('https://example.org/notes');
+  expect(phone.calls).toContainEqual(['openLink', 'https://example.org/notes']);
+});
+
+test('the screen is awake only while playing, and the audio mode is held only while the Player is open', async () => {
+  const phone = await playing();
+  await post({ state: 2, time: 3 });
+  await press('player-close');
+  expect(phone.calls.flat()).toEqual(['audio', 'awake', 'release awake', 'release audio']);
+});
+
+test('in the activity’s PiP only the same running video shows', async () => {
+  const phone = await playing();
+  const { source } = embed();
+  await press('button-pip');
+  await doing(() => phone.pip.set(true));
+  expect([phone.calls.at(-1), has('tab-feed'), has('player-close'), rowIds()]).toEqual([
+    ['enterPip'],
+    false,
+    false,
+    [],
+  ]);
+  expect(embed().source).toBe(source);
+});
+
+test('WebKit’s PiP is asked of the page', async () => {
+  const phone = await playing();
+  phone.services.screen.pipKind = () => 'embed';
+  await press('button-pip');
+  expect(lastCommand()[0]).toBe('pip');
+});
+
+test('TV leads to the system’s picker and to the landscape remote', async () => {
+  const phone = await playing();
+  await press('button-tv');
+  await pressText('Cast this screen');
+  await pressText('Use as a remote');
+  expect(phone.calls.flat()).toEqual(expect.arrayContaining(['openCastSettings', 'landscape']));
+  await press('own-full-screen');
+  expect(phone.calls.flat()).toContain('release landscape');
+});
+
+test('with background audio turned off, the background pauses', async () => {
+  const phone = await playing();
+  await doing(() => phone.foreground.set(false));
+  await post({ time: 5 });
+  await doing(() => phone.foreground.set(true));
+  await press('button-forward');
+  expect(lastCommand()).toEqual(['skip', 10]);
+  phone.services.screen.playsInBackground = () => false;
+  await doing(() => phone.foreground.set(false));
+  expect(lastCommand()[0]).toBe('pause');
+});
+
+test('a screen reader’s actions and a swipe do what the menu does', async () => {
+  const phone = await show(await phoneFollowing('slowloaf'));
+  await doing(() =>
+    fireEvent(screen.getByTestId('video-slowloaf000'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'watched' },
+    }),
+  );
+  expect(rowIds()).toEqual(LOAF.slice(1));
+  await press('undo');
+  await doing(() => fireEvent(screen.getByTestId('video-slowloaf001'), 'swipeableWillOpen', 'right'));
+  expect([rowIds(), phone.app.views.later()[0].id, phone.calls]).toEqual([LOAF, 'slowloaf001', [['tick']]]);
+  await press('menu-slowloaf001');
+  await pressText('Mark this and older as watched');
+  expect(rowIds()).toEqual(['slowloaf000']);
+});
+
+test('with 15,000 videos few rows are drawn, and a mark or a position redraws few and writes little', async () => {
+  const phone = await phoneFollowing();
+  await phone.buy();
+  const channels = Array.from({ length: 1000 }, (item, index) =>
+    makeChannel({
+      handle: `c${index}x`,
+      title: 'Channel',
+      titles: Array(15).fill('Video'),
+      hoursApart: 5,
+      now: NOW,
+    }),
+  );
+  phone.app.channels.subscribe('me', channels);
+  await Promise.all(
+    channels.map(({ id, videos }) =>
+      phone.app.library.ingest(
+        id,
+        videos.map((video) => ({ ...video, isShort: false })),
+      ),
+    ),
+  );
+  phone.app.videos.publish();
+  await show(phone);
+  await doing(() => phone.clock.advance(1000));
+  expect(screen.getByTestId('view-picker')).toHaveTextContent('Unwatched (15000)');
+  expect(rowIds().length).toBeLessThan(30);
+
+  // Each drawing of a row formats its age once.
+  const drawings = jest.spyOn(format, 'formatAge');
+  const [, second] = phone.app.feed.items();
+  await doing(() => phone.app.marks.write('me', second, { positionSec: 60 }));
+  expect(drawings).toHaveBeenCalledTimes(1);
+  phone.disk.bytesWritten = 0;
+  await doing(() => phone.app.marks.setWatched([second], true));
+  await doing(() => phone.clock.advance(1000));
+  expect(screen.getByTestId('view-picker')).toHaveTextContent('Unwatched (14999)');
+  expect(drawings.mock.calls.length).toBeLessThanOrEqual(3);
+  expect(phone.disk.bytesWritten).toBeLessThan(20 * 1024);
+  drawings.mockRestore();
+});
