@@ -3,11 +3,16 @@ import '../src/i18n';
 import { Root } from '../src/navigation/Root';
 import { settle } from './phone';
 
-export const doing = (action) =>
-  act(async () => {
+// Screen transitions run on these timers. The app's own run on the phone's fake clock.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+export async function doing(action) {
+  await act(async () => {
     await action();
     await settle();
   });
+  await act(async () => jest.advanceTimersByTime(1000));
+}
 
 export async function show(phone) {
   render(<Root app={phone.app} relaunch={() => {}} />);
