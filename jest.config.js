@@ -8,10 +8,6 @@ const project = (platform) => {
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.js'],
     transformIgnorePatterns: [ignored.replace('(?!(', '(?!(p-limit|yocto-queue|entities|'), ...rest],
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
   };
 };
 

@@ -57,6 +57,8 @@ function checkProjects(hasAudio) {
   const granted = all(manifest, /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*tools:node="remove")/g);
   assert.deepEqual(granted, ['BILLING', ...audio, 'INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
   assert.match(manifest, /android:supportsPictureInPicture="true"/);
+  // Otherwise entering PiP would make the activity again, and the player with it.
+  assert.match(manifest, /android:configChanges="[^"]*smallestScreenSize/);
   assert.match(read(app, 'android/gradle.properties'), /AsyncStorage_db_size_in_MB=1024/);
 
   const plist = read(app, 'ios/ChannelFeedReader/Info.plist');

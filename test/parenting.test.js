@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { BackHandler, Platform } from 'react-native';
 import { biometricsService } from '../src/services/biometricsService';

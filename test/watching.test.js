@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { makeChannel } from '../dev/standIn/channels';
 import * as format from '../src/utils/format';
 import { NOW, phoneFollowing } from './phone';
@@ -134,7 +136,11 @@ test('a screen reader’s actions and a swipe do what the menu does', async () =
   );
   expect(rowIds()).toEqual(LOAF.slice(1));
   await press('undo');
-  await doing(() => fireEvent(screen.getByTestId('video-slowloaf001'), 'swipeableWillOpen', 'right'));
+  const { gesture } = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find((row) => within(row).queryByTestId('video-slowloaf001')).props;
+  await doing(() => fireGestureHandler(gesture, [{ translationX: 30 }, { translationX: 90 }]));
+  await doing(() => phone.clock.advance(200));
   expect([rowIds(), phone.app.views.later()[0].id, phone.calls]).toEqual([LOAF, 'slowloaf001', [['tick']]]);
   await press('menu-slowloaf001');
   await pressText('Mark this and older as watched');

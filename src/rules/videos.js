@@ -1,7 +1,7 @@
 import { FEED_ENTRIES, OTHER_VIDEOS_KEPT, SHORT_MAX_SEC, VIDEOS_A_PAGE } from '../config/limits';
 import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
 import { isNumber, isText, matching, optional, shape } from '../utils/shape';
-import { compareText, hashOf } from '../utils/text';
+import { compareText } from '../utils/text';
 
 // Every video is made here, so that all have one shape and a long list stays quick to walk.
 export const makeVideo = (fields, channelId = fields.channelId, page = fields.page) => ({
@@ -12,7 +12,7 @@ export const makeVideo = (fields, channelId = fields.channelId, page = fields.pa
   publishedAt: fields.publishedAt,
   thumbnailUrl: fields.thumbnailUrl || '',
   durationSec: fields.durationSec || 0,
-  descriptionHash: fields.descriptionHash || 0,
+  fingerprint: fields.fingerprint || 0,
   isShort: Boolean(fields.isShort),
   isVertical: Boolean(fields.isVertical),
   isMembersOnly: Boolean(fields.isMembersOnly),
@@ -76,13 +76,13 @@ export function changesFromFeed(known, entries, channelId) {
       page++;
       room = VIDEOS_A_PAGE - 1;
     }
-    const descriptionHash = entry.description ? hashOf(entry.description) : 0;
-    const fields = { ...before, ...entry, descriptionHash, isShort: entry.isShort || before?.isShort };
+
+    const fields = { ...before, ...entry, isShort: entry.isShort || before?.isShort };
     const video = makeVideo(fields, channelId, before?.page ?? page);
     if (before && isSameVideo(before, video)) continue;
     byId.set(video.id, video);
-    const isRewritten = descriptionHash !== (before?.descriptionHash ?? 0);
-    changes.push({ video, isNew: !before, description: isRewritten ? entry.description : undefined });
+
+    changes.push({ video, isNew: !before, description: entry.description });
   }
   return changes;
 }

@@ -47,6 +47,14 @@ export function ChannelsScreen({ navigation, route: { params } }) {
       actions={
         isEditable && (
           <>
+            {params && (
+              <IconButton
+                icon="download-outline"
+                caption={t('import.short')}
+                label={t('import.title', { name })}
+                onPress={() => app.transfer.importInto(profileId)}
+              />
+            )}
             <IconButton
               icon="folder-open-outline"
               caption={t('folder.title')}
@@ -76,13 +84,6 @@ export function ChannelsScreen({ navigation, route: { params } }) {
             text={t(isEditable ? 'empty.noChannels.text' : 'empty.noChannels.kid')}
           >
             <Button title={t('add.title')} onPress={add} />
-            {params && (
-              <Button
-                kind="secondary"
-                title={t('import.title', { name })}
-                onPress={() => app.transfer.importInto(profileId)}
-              />
-            )}
           </EmptyState>
         }
       />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { ColorChoice } from '../components/settings/ColorChoice';
 import { PROFILE_NAME_MAX } from '../config/limits';
 import { ACCENT_NAMES } from '../config/theme';
 import { useApp } from '../context/appContext';
+import { useBack } from '../context/useBack';
 
 export function ProfileFormScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -60,6 +62,8 @@ export function ProfileFormScreen({ navigation, route: { params } }) {
     };
     if (draft === initial || (await overlay.ask(question))) navigation.goBack();
   }
+
+  useBack(useIsFocused(), leave);
 
   const faultText = fault && t(`fault.${fault}`, { max: PROFILE_NAME_MAX });
   const isNameFault = fault?.startsWith('name');

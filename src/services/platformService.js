@@ -34,8 +34,8 @@ export function createPlatformService({ getText, endpoints: { base, pageHeaders,
     avatarUrl:
       IMAGE_URL.test(channel.avatarUrl) || channel.avatarUrl.startsWith(ownOrigin) ? channel.avatarUrl : '',
   });
-  function readFeed(xml) {
-    const feed = parseFeed(xml);
+  function readFeed(xml, knownFingerprints) {
+    const feed = parseFeed(xml, knownFingerprints);
     for (const entry of feed.entries) if (!entry.thumbnailUrl.startsWith(ownOrigin)) entry.thumbnailUrl = '';
     return feed;
   }

@@ -22,6 +22,7 @@ jest.mock('expo-iap', () => {
   };
 });
 
+const { listeners } = jest.requireMock('expo-iap');
 const offer = (offerTokenAndroid, displayPrice, phases) => ({
   offerTokenAndroid,
   displayPrice,
@@ -29,9 +30,7 @@ const offer = (offerTokenAndroid, displayPrice, phases) => ({
 });
 const bought = (productId, more) => ({ productId, purchaseState: 'purchased', ...more });
 const storeAnswers = (kind, value) =>
-  Iap.requestPurchase.mockImplementation(async () =>
-    Iap.listeners[kind].forEach((listener) => listener(value)),
-  );
+  Iap.requestPurchase.mockImplementation(async () => listeners[kind].forEach((listener) => listener(value)));
 const billing = createBillingService();
 
 beforeEach(() => {
@@ -72,7 +71,7 @@ test('a purchase is requested for its base plan, and finished', async () => {
     },
   });
   expect(Iap.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable: false });
-  expect(Iap.listeners.updated.size + Iap.listeners.error.size).toBe(0);
+  expect(listeners.updated.size + listeners.error.size).toBe(0);
 });
 
 test.each([

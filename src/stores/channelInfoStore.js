@@ -37,13 +37,16 @@ export function createChannelInfoStore({ vault }) {
     );
   const get = (id) => infos.get(id) ?? UNKNOWN;
 
-  // Silent, since a refresh changes thousands. `announce` tells the screens.
+  // A refresh changes thousands, so updates are stored and shown together, by `announce`.
+  const unsaved = new Set();
   let hasNewNames = false;
   function update(id, changes) {
     hasNewNames ||= 'title' in changes && changes.title !== get(id).title;
-    save(put(id, { ...get(id), ...changes }));
+    unsaved.add(put(id, { ...get(id), ...changes }));
   }
   function announce() {
+    unsaved.forEach(save);
+    unsaved.clear();
     const names = hasNewNames ? 1 : 0;
     hasNewNames = false;
     store.setState((state) => ({ revision: state.revision + 1, names: state.names + names }));

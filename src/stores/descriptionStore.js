@@ -26,7 +26,7 @@ export function createDescriptionStore({ vault }) {
       }
       return () =>
         pages.forEach((page, key) => {
-          vault.write(key, () => (Object.keys(page).length ? page : undefined));
+          vault.stage(key, () => (Object.keys(page).length ? page : undefined));
           store.setState({ changedKey: key });
         });
     },

@@ -73,7 +73,7 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
 
   function whyEmpty() {
     const { isRunning, rounds, trouble } = refresh.store.getState();
-    const asked = channels().filter(({ id }) => library.refreshable().has(id) && !channelInfo.get(id).isGone);
+    const asked = channels().filter(({ id }) => library.statusOf(id) === 'ok');
     const unloaded = asked.filter(({ id }) => !channelInfo.get(id).lastFetchedAt).length;
     const isFromFeeds = view() === 'unwatched' || view() === 'all';
     const { needle, isScanning } = search.store.getState();

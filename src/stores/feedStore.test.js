@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { channelIdOf } from '../../dev/standIn/channels';
 import { createPhone, idsOf, NOW, phoneFollowing, settle } from '../../test/phone';
 import { DAY_MS, HOUR_MS } from '../config/limits';
@@ -98,7 +98,7 @@ test('groups keep their order and counts as videos are marked, and Undo restores
   marks.write('me', phone.video('slowloaf000'), { positionSec: 252 });
   marks.setWatched(feed.shown().slice(0, 2), true);
   expect(shown(phone)).toEqual(['Bench Notes:2', 'Slow Loaf:2', 'slowloaf001', 'slowloaf003']);
-  overlay.undo();
+  overlay.pressToast();
   expect(shown(phone)).toEqual(['Bench Notes:3', 'Slow Loaf:3', 'slowloaf000', 'slowloaf001', 'slowloaf003']);
   expect(marks.stateOf(phone.video('slowloaf000')).positionSec).toBe(252);
 });
@@ -151,6 +151,13 @@ test('an empty list says why', async () => {
     'loading',
     'caughtUp',
   ]);
+});
+
+test('following a quiet channel beside busy ones says so, and leads to All', async () => {
+  const { app } = await phoneFollowing('slowloaf', 'winteratlas');
+  expect(app.overlay.store.getState().toast.values).toEqual({ title: 'Winter Atlas' });
+  app.overlay.pressToast();
+  expect(app.feed.view()).toBe('all');
 });
 
 test('any run of follows, refreshes, marks, undos, trims and restarts agrees with a naive model', async () => {
@@ -211,10 +218,10 @@ test('any run of follows, refreshes, marks, undos, trims and restarts agrees wit
         else if (kind === 'wait') clock.wall += number * HOUR_MS;
         else if (kind === 'restart') {
           await phone.restart().then(hearAll);
-          beforeMark = null;
         } else if (kind === 'undo') {
-          app.overlay.undo();
-          [watched, beforeMark] = [beforeMark ?? watched, null];
+          if (!app.overlay.store.getState().toast?.undo) continue;
+          app.overlay.pressToast();
+          watched = beforeMark;
         } else if (picked && watched.has(picked.id) !== (kind === 'mark')) {
           app.marks.setWatched([picked], kind === 'mark');
           beforeMark = new Set(watched);

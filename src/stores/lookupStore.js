@@ -18,6 +18,8 @@ export function createLookupStore({
   feed,
   search,
   profiles,
+  views,
+  overlay,
 }) {
   const store = createStore(() => IDLE);
   let lookups = 0;
@@ -62,6 +64,17 @@ export function createLookupStore({
     return lookup === lookups && store.setState({ ...IDLE, ...outcome });
   }
 
+  // Otherwise a follow that adds no row would look as if it had failed. An empty list says so itself.
+  function tellIfQuiet(id, title) {
+    const recent = views.recent();
+    if (!recent.length || recent.some((video) => video.channelId === id)) return;
+    overlay.toast({
+      key: 'toast.quiet',
+      values: { title },
+      link: { key: 'view.all', go: () => feed.setView('all') },
+    });
+  }
+
   return {
     store,
     find: (profileId, text) => look(profileId, parseInput(text)),
@@ -82,6 +95,7 @@ export function createLookupStore({
       if (profileId === profiles.activeId()) {
         search.close();
         feed.setView('unwatched');
+        if (found) tellIfQuiet(id, title);
       }
       return 'followed';
     },

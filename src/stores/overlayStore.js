@@ -23,16 +23,16 @@ export function createOverlayStore({ services }) {
     store,
     dismissToast,
     closePrompts,
-    // `toast` is { key, values, undo }: a locale key, so that stores hold no sentence.
+    // `toast` is { key, values }, a locale key so that stores hold no sentence, with `undo` or a `link` ({ key, go }).
     toast(toast) {
       cancelToast?.();
-      cancelToast = services.clock.after(toast.undo ? UNDO_MS : TOAST_MS, dismissToast);
+      cancelToast = services.clock.after(toast.undo || toast.link ? UNDO_MS : TOAST_MS, dismissToast);
       store.setState({ toast });
     },
-    undo() {
-      const undo = store.getState().toast?.undo;
+    pressToast() {
+      const { undo, link } = store.getState().toast ?? {};
       dismissToast();
-      undo?.();
+      (undo ?? link?.go)?.();
     },
     showSheet: (sheet) => store.setState({ sheet }),
     // Gives the value of the button that was pressed, or undefined if the dialog was dismissed.

@@ -58,7 +58,8 @@ export function createRefreshStore({ services, vault, presence, library, videos,
         return answer.value;
       });
       if (xml === undefined) return undefined;
-      await accept(id, services.platform.readFeed(xml), true);
+      const known = videos.ofChannel(id).map((video) => video.fingerprint);
+      await accept(id, services.platform.readFeed(xml, known), true);
       return 200;
     } catch (error) {
       const { isForeground, lapses: lapsesNow } = presence.get();

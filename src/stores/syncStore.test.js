@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 import { channelIdOf } from '../../dev/standIn/channels';
 import { createCloud, createPhone, idsOf, settle } from '../../test/phone';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { channelIdOf } from '../../dev/standIn/channels';
 import { botCheckPage } from '../../dev/standIn/markup';
 import { phoneFollowing, settle } from '../../test/phone';

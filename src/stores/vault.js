@@ -104,8 +104,9 @@ export function createVault({ services }) {
   const flush = () => (writing ??= Promise.resolve().then(writeAll));
 
   // `valueOf` is called when the write happens, so many changes cost one write. Undefined removes the key.
+  const stage = (key, valueOf) => pending.set(key, () => valueOf());
   function write(key, valueOf) {
-    pending.set(key, () => valueOf());
+    stage(key, valueOf);
     flush();
   }
 
@@ -120,6 +121,9 @@ export function createVault({ services }) {
     store,
     read,
     write,
+    // Waits for the next write or flush. For fetched data, which comes in many small pieces.
+    stage,
+    flush,
     close,
     async open() {
       release = services.keyValue.claim(() => {

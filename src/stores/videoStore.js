@@ -29,7 +29,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
 
   const ofChannel = (channelId) => byChannel.get(channelId) ?? NONE;
 
-  // Merges the changed channels into the sorted list, which costs far less than sorting it again.
+  // Shows and stores what has changed. Merging it into the sorted list costs far less than sorting again.
   function publish() {
     cancelPublish?.();
     cancelPublish = null;
@@ -42,10 +42,11 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
       store.setState({ sorted, arrived: ids });
     }
     channelInfo.announce();
+    vault.flush();
   }
 
   function savePage(channelId, page) {
-    vault.write(`videos/${channelId}/${page}`, () => {
+    vault.stage(`videos/${channelId}/${page}`, () => {
       const videos = ofChannel(channelId).filter((video) => video.page === page);
       return videos.length ? videos.map(storedForm) : undefined;
     });
@@ -105,9 +106,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
           surplusIn([...ofChannel(channelId), ...added]).filter((video) => !inFeed.has(video.id));
         const doomed = added.length ? surplus() : NONE;
         const saveDescriptions = await descriptions.prepare([
-          ...planned
-            .filter(({ description }) => description !== undefined)
-            .map(({ video, description }) => [video, description]),
+          ...planned.map(({ video, description }) => [video, description]),
           ...doomed.map((video) => [video, '']),
         ]);
         if (!isWanted()) return 0;

@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { DESCRIPTION_MAX, TITLE_MAX } from '../config/limits';
 import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
 import { Problem } from './problem';
-import { clip } from './text';
+import { clip, hashOf } from './text';
 
 // Entities are decoded below, in the few fields that are used, so a DOCTYPE can define none.
 const parser = new XMLParser({
@@ -24,6 +24,7 @@ function readEntry(entry) {
   const thumbnail = media?.['media:thumbnail'];
   return {
     id,
+    fingerprint: Number(entry['@fingerprint']),
     title: clip(textOf(entry.title), TITLE_MAX),
     publishedAt,
     description: clip(textOf(media?.['media:description']), DESCRIPTION_MAX),
@@ -50,11 +51,28 @@ function readXml(xml) {
   }
 }
 
-export function parseFeed(xml) {
-  const feed = readXml(xml);
+// What changes for weeks without changing the video: the update time, the rating, and any view count but 0.
+const RESTLESS = /<updated>[^<]*|<media:starRating[^>]*| views="[1-9]\d*"/g;
+
+// Parsing is most of a refresh's work, and most entries are as they were. Those are cut out by fingerprint.
+function withoutKnown(xml, fingerprints) {
+  const [head, ...entries] = xml.split('<entry>');
+  return entries.reduce((kept, text) => {
+    const end = text.indexOf('</entry>') + '</entry>'.length;
+    const fingerprint = hashOf(text.slice(0, end).replace(RESTLESS, ''));
+    return (
+      kept + (fingerprints.has(fingerprint) ? text.slice(end) : `<entry fingerprint="${fingerprint}">${text}`)
+    );
+  }, head);
+}
+
+// `entries` leaves out those whose fingerprint is among `known`.
+export function parseFeed(xml, known = []) {
+  const feed = readXml(withoutKnown(xml, new Set(known)));
   if (typeof feed !== 'object') throw new Problem('badAnswer');
   const entries = (feed.entry ?? []).map(readEntry).filter(Boolean);
-  if (feed.entry && !entries.length) throw new Problem('badAnswer');
+  if (feed.entry && !entries.length && feed.entry.length === xml.match(/<entry[\s>]/g).length)
+    throw new Problem('badAnswer');
   return {
     channelId: channelIdOf(feed),
     title: clip(textOf(feed.author?.name) || textOf(feed.title), TITLE_MAX),

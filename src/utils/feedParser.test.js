@@ -19,6 +19,21 @@ test('numbers stay text, and entities are decoded once', () => {
   });
 });
 
+test('an entry is read again only if something that matters has changed', () => {
+  const known = parseFeed(XML).entries.map((entry) => entry.fingerprint);
+  const reread = (changes) => parseFeed(feed(CHANNEL, [{ ...VIDEO, ...changes }], ''), known).entries.length;
+  expect(
+    [
+      { views: 99, updatedAt: 2e12 },
+      { title: 'New' },
+      { description: 'New' },
+      { isShort: true },
+      { views: 0 },
+    ].map(reread),
+  ).toEqual([0, 1, 1, 1, 1]);
+  expect(() => parseFeed(XML.slice(0, -9), known)).toThrow('badAnswer');
+});
+
 test('a feed may be empty', () => expect(parseFeed(feed(CHANNEL, [], '')).entries).toEqual([]));
 
 test.each([

@@ -30,7 +30,7 @@ const useStyles = makeStyles((colors) => ({
   undo: { justifyContent: 'center', paddingRight: GUTTER, paddingLeft: 8 },
 }));
 
-// Floats just above its parent. Only Undo takes a touch, so it is never in the way of what is under it.
+// Floats just above its parent. Only its button takes a touch, so it is never in the way of what is under it.
 export function Toast() {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -43,10 +43,10 @@ export function Toast() {
         <Txt kind="note" tone="surface" style={styles.text}>
           {t(toast.key, toast.values)}
         </Txt>
-        {toast.undo && (
-          <Tap onPress={overlay.undo} style={styles.undo} testID="undo">
+        {(toast.undo || toast.link) && (
+          <Tap onPress={overlay.pressToast} style={styles.undo} testID={toast.undo && 'undo'}>
             <Txt kind="title" tone="surface">
-              {t('common.undo')}
+              {t(toast.link?.key ?? 'common.undo')}
             </Txt>
           </Tap>
         )}

@@ -14,6 +14,7 @@ const GAP = { id: 'gap', isGap: true };
 const GAP_HEIGHT = 6;
 // The list lays out all that it is given after every change, so it is given more only as it is scrolled.
 const BATCH = 300;
+const DRAW_AHEAD = 120;
 const CELL_WIDTH = { rows: 460, grid: 170, large: 420 };
 
 const styles = StyleSheet.create({
@@ -107,6 +108,7 @@ export function FeedList({ width }) {
       onScroll={onScroll}
       onEndReached={() => count < items.length && setReach({ jump, count: count * 2 })}
       onEndReachedThreshold={5}
+      drawDistance={DRAW_AHEAD}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={

@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApp, useAppState } from '../../context/appContext';
@@ -40,8 +40,7 @@ export const VideoCard = memo(function VideoCard({ video, layout }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const app = useApp();
-  const isSwiping = useRef(false);
-  const noteSwiping = useCallback((value) => (isSwiping.current = value), []);
+
   const state = useAppState(({ marks, library, profiles, player, refresh }) => ({
     ...marks.stateOf(video),
     channel: library.nameOf(profiles.activeId(), video.channelId),
@@ -65,58 +64,60 @@ export const VideoCard = memo(function VideoCard({ video, layout }) {
 
   return (
     <View style={styles.cell}>
-      <SwipeRow id={video.id} start={toggles.later} end={toggles.watched} onSwiping={noteSwiping}>
-        <View style={[styles.card, isPlaying && styles.playing]}>
-          <Tap
-            testID={`video-${video.id}`}
-            label={spoken.filter(Boolean).join(', ')}
-            accessibilityActions={Object.entries(toggles).map(([name, { title }]) => ({
-              name,
-              label: title,
-            }))}
-            onAccessibilityAction={({ nativeEvent }) => toggles[nativeEvent.actionName]?.onPress()}
-            onPress={() => !isSwiping.current && app.player.open(video)}
-            style={[styles.body, isBeside && styles.beside]}
-          >
-            <Thumbnail
-              video={video}
-              positionSec={positionSec}
-              isLarge={layout === 'large'}
-              style={isBeside && styles.smallPicture}
+      <SwipeRow start={toggles.later} end={toggles.watched}>
+        {(isSwiping) => (
+          <View style={[styles.card, isPlaying && styles.playing]}>
+            <Tap
+              testID={`video-${video.id}`}
+              label={spoken.filter(Boolean).join(', ')}
+              accessibilityActions={Object.entries(toggles).map(([name, { title }]) => ({
+                name,
+                label: title,
+              }))}
+              onAccessibilityAction={({ nativeEvent }) => toggles[nativeEvent.actionName]?.onPress()}
+              onPress={() => !isSwiping && app.player.open(video)}
+              style={[styles.body, isBeside && styles.beside]}
+            >
+              <Thumbnail
+                video={video}
+                positionSec={positionSec}
+                isLarge={layout === 'large'}
+                style={isBeside && styles.smallPicture}
+              />
+              <View style={[styles.words, isBeside && styles.wordsBeside]}>
+                <View style={styles.line}>
+                  {!watched && <View style={styles.dot} />}
+                  <Txt kind="strong" tone="accent" numberOfLines={1} style={styles.shrink}>
+                    {channel}
+                  </Txt>
+                </View>
+                <Txt
+                  kind="title"
+                  tone={watched ? 'secondary' : 'text'}
+                  numberOfLines={2}
+                  style={layout !== 'large' && styles.twoLines}
+                >
+                  {video.title}
+                </Txt>
+                <View style={[styles.line, styles.lastLine]}>
+                  <Txt kind="small" tone="secondary" numberOfLines={1} style={styles.shrink}>
+                    {status ? `${status} · ${age}` : age}
+                  </Txt>
+                  {watchLater && <Icon name="bookmark" size={13} tone="accent" />}
+                </View>
+              </View>
+            </Tap>
+            <IconButton
+              testID={`menu-${video.id}`}
+              icon="ellipsis-horizontal"
+              size={18}
+              tone="secondary"
+              label={t('video.menu', { title: video.title })}
+              onPress={() => !isSwiping && showVideoMenu(app, t, video)}
+              style={styles.menu}
             />
-            <View style={[styles.words, isBeside && styles.wordsBeside]}>
-              <View style={styles.line}>
-                {!watched && <View style={styles.dot} />}
-                <Txt kind="strong" tone="accent" numberOfLines={1} style={styles.shrink}>
-                  {channel}
-                </Txt>
-              </View>
-              <Txt
-                kind="title"
-                tone={watched ? 'secondary' : 'text'}
-                numberOfLines={2}
-                style={layout !== 'large' && styles.twoLines}
-              >
-                {video.title}
-              </Txt>
-              <View style={[styles.line, styles.lastLine]}>
-                <Txt kind="small" tone="secondary" numberOfLines={1} style={styles.shrink}>
-                  {status ? `${status} · ${age}` : age}
-                </Txt>
-                {watchLater && <Icon name="bookmark" size={13} tone="accent" />}
-              </View>
-            </View>
-          </Tap>
-          <IconButton
-            testID={`menu-${video.id}`}
-            icon="ellipsis-horizontal"
-            size={18}
-            tone="secondary"
-            label={t('video.menu', { title: video.title })}
-            onPress={() => !isSwiping.current && showVideoMenu(app, t, video)}
-            style={styles.menu}
-          />
-        </View>
+          </View>
+        )}
       </SwipeRow>
     </View>
   );

@@ -86,6 +86,8 @@ export const en = {
   'toast.watched_one': 'Marked as watched',
   'toast.watched_other': '{{count}} videos marked as watched',
   'toast.unwatched': 'Marked as unwatched',
+  'toast.quiet': '{{title}} has no uploads in the last 7 days.',
+  'import.short': 'Import',
   'toast.saved': 'Saved to Watch Later',
   'toast.unsaved': 'Removed from Watch Later',
   'age.now': 'just now',
