@@ -17,6 +17,10 @@ test('beside the list, the row leaves while the same player runs on through a re
   await page.setViewportSize({ width: 1024, height: 768 });
   await watch(me, standIn);
   await expect(me.at(`video-${ID}`)).toContainText('Playing');
+  const tops = await me
+    .rows()
+    .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top).sort((a, b) => a - b));
+  expect(tops[2] - tops[1]).toBeCloseTo(tops[1] - tops[0], 0);
   await me.inPlayer((player) => (player.isSame = true));
   await page.setViewportSize({ width: 390, height: 844 });
   await page.setViewportSize({ width: 844, height: 390 });

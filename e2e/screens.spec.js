@@ -100,6 +100,7 @@ for (const [width, height] of SIZES) {
       test.slow();
       await page.setViewportSize({ width, height });
       await page.emulateMedia({ colorScheme });
+      await page.reload();
       await tour(me, standIn, async (name) => {
         // Sheets slide and pictures load.
         await page.waitForTimeout(400);

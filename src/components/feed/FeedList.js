@@ -50,21 +50,24 @@ export function FeedList({ width }) {
   const data = useMemo(() => (items.length ? [GAP, ...items.slice(0, count)] : items), [items, count]);
   const columns = columnsFor(layout, width);
 
-  const scrollTo = useEffectEvent(async (id) => {
+  async function scrollTo(id) {
     const index = data.findIndex((item) => item.id === id);
     if (index < 0) return list.current?.scrollToOffset({ offset: 0, animated: false });
     place.current = { id, isHeld: true };
     await list.current?.scrollToIndex({ index, animated: false });
     place.current.isHeld = false;
-  });
+  }
+  const keepPlace = () => place.current.id && scrollTo(place.current.id);
+  const onJump = useEffectEvent(scrollTo);
+  const onReshape = useEffectEvent(keepPlace);
   useEffect(() => {
     place.current.id = null;
     app.feed.setScrolled(Boolean(jump?.id));
-    scrollTo(jump?.id);
+    onJump(jump?.id);
   }, [app, jump]);
   // Rotating, opening the Player beside the list and changing the layout all change the rows' heights.
   useEffect(() => {
-    if (place.current.id) scrollTo(place.current.id);
+    onReshape();
   }, [width, layout]);
 
   function onScroll({ nativeEvent }) {
@@ -94,6 +97,8 @@ export function FeedList({ width }) {
 
   return (
     <FlashList
+      // With columns, the list keeps each line's old height when the cells change size.
+      key={columns > 1 ? `${layout} ${width}` : 'one column'}
       ref={list}
       testID="feed-list"
       data={data}
@@ -104,7 +109,10 @@ export function FeedList({ width }) {
       overrideItemLayout={spanOf}
       contentContainerStyle={styles.content}
       ListEmptyComponent={FeedEmpty}
-      onLoad={app.noteDrawn}
+      onLoad={() => {
+        app.noteDrawn();
+        keepPlace();
+      }}
       onScroll={onScroll}
       onEndReached={() => count < items.length && setReach({ jump, count: count * 2 })}
       onEndReachedThreshold={5}
