@@ -42,20 +42,11 @@ export function Button({ title, icon, kind = 'primary', style, ...props }) {
   );
 }
 
-export function IconButton({
-  icon,
-  caption,
-  label = caption,
-  tone = 'accent',
-  size,
-  style,
-  children,
-  ...props
-}) {
+export function IconButton({ icon, caption, label = caption, tone = 'accent', size, style, ...props }) {
   const styles = useStyles();
   return (
     <Tap label={label} {...props} style={[styles.iconButton, style]}>
-      {children ?? <Icon name={icon} tone={tone} size={size} />}
+      <Icon name={icon} tone={tone} size={size} />
       {caption && (
         <Txt kind="caption" tone="secondary" maxFontSizeMultiplier={1.4} numberOfLines={1}>
           {caption}

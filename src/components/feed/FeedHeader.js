@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useAppState, useAppValue } from '../../context/appContext';
-import { makeStyles, useColors } from '../../context/look';
+import { makeStyles } from '../../context/look';
 import { CHOICES } from '../../rules/preferences';
 import { IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -32,7 +32,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.background,
   },
   name: { flexShrink: 1 },
-  spinner: { height: 22 },
   progress: { position: 'absolute', left: 0, bottom: -1, height: 3, backgroundColor: colors.accent },
 }));
 
@@ -65,6 +64,7 @@ function ViewPicker() {
   );
 }
 
+// A bar and no spinner: drawing one for the whole round would slow the round itself.
 function RefreshProgress() {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -98,7 +98,6 @@ export function AddButton() {
 
 export function FeedHeader() {
   const styles = useStyles();
-  const colors = useColors();
   const { t } = useTranslation();
   const { feed, refresh } = useApp();
   const isRunning = useAppValue(() => refresh.store.getState().isRunning);
@@ -119,15 +118,11 @@ export function FeedHeader() {
       )}
       <IconButton
         testID="feed-refresh"
-        icon="refresh"
+        icon={isRunning ? 'hourglass-outline' : 'refresh'}
         caption={t('feed.refresh')}
         aria-busy={isRunning}
         onPress={() => refresh.run({ isManual: true })}
-      >
-        {isRunning ? (
-          <ActivityIndicator color={colors.accent} style={styles.spinner} aria-hidden />
-        ) : undefined}
-      </IconButton>
+      />
       <AddButton />
       {isRunning && <RefreshProgress />}
     </HeaderBar>
