@@ -25,6 +25,11 @@ const markOption = ({ marks }, icon, title, pick) => ({
   onPress: () => marks.setWatched(pick(), true),
 });
 
+const markAll = (app, t, shown) => ({
+  ...markOption(app, 'checkmark-done-outline', t('video.markAll'), () => shown),
+  testID: 'menu-all',
+});
+
 export function showVideoMenu(app, t, video) {
   const shown = app.feed.shown();
   const { watched, later } = togglesOf(app, t, video, app.marks.stateOf(video));
@@ -37,7 +42,7 @@ export function showVideoMenu(app, t, video) {
       markOption(app, 'tv-outline', t('video.markChannel'), () =>
         shown.filter((other) => other.channelId === video.channelId),
       ),
-      markOption(app, 'checkmark-done-outline', t('video.markAll'), () => shown),
+      markAll(app, t, shown),
     ],
   });
 }
@@ -56,7 +61,7 @@ export function showGroupMenu(app, t, group, title) {
         () => group.videos,
       ),
       markOption(app, 'time-outline', t('video.markOlder'), () => thisAndOlder(shown, newest)),
-      markOption(app, 'checkmark-done-outline', t('video.markAll'), () => shown),
+      markAll(app, t, shown),
     ],
   });
 }

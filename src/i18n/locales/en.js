@@ -431,7 +431,7 @@ export const en = {
   'problem.tooLarge': 'YouTube’s answer was too large to be a channel.',
   'problem.clipboardEmpty': 'There is nothing to paste. Copy a link first.',
   'problem.listEmpty': 'It is empty.',
-  'problem.listUnknown': 'It is neither OPML nor Takeout’s subscriptions.csv.',
+  'problem.listUnknown': 'It is not OPML, and has no channel rows like Takeout’s subscriptions.csv.',
   'problem.listNotOpml': 'It is a web page or XML, but not OPML.',
   'problem.listBroken': 'It is damaged or cut off at line {{line}}.',
   'problem.listZipped':
