@@ -5,7 +5,7 @@ const { personAt } = require('./person');
 
 // Each test has its own stand-in and an empty library, and fails on any error or warning in the console.
 exports.test = base.test.extend({
-  // Playwright reads a fixture's needs from this pattern.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   standIn: async ({}, provide) => provide(createStandIn()),
   async me({ page, standIn }, provide) {
     const site = await serve(standIn.answer);
