@@ -1,4 +1,4 @@
-export const BUTTON_KINDS = [
+const BUTTON_KINDS = [
   'captions',
   'quality',
   'back',

@@ -3,7 +3,7 @@ import { isText, mapOf } from '../utils/shape';
 
 const isPage = mapOf(isText);
 
-export const descriptionKeyOf = ({ channelId, page }) => `descriptions/${channelId}/${page}`;
+const descriptionKeyOf = ({ channelId, page }) => `descriptions/${channelId}/${page}`;
 
 // Descriptions are most of a library's bytes, so they stay on disk and are read a page at a time.
 export function createDescriptionStore({ vault }) {
