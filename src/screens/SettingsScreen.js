@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../package.json';
 import { Group, LinkRow, Row } from '../components/common/Rows';
 import { Screen } from '../components/common/Screen';
+import { confirmSetAside } from '../components/settings/confirmSetAside';
 import { LockRows } from '../components/settings/LockRows';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
 import { SyncRows } from '../components/settings/SyncRows';
@@ -24,13 +25,7 @@ export function SettingsScreen({ navigation }) {
   }));
 
   async function setAside() {
-    const question = {
-      icon: 'archive-outline',
-      title: t('storage.setAside'),
-      text: t('storage.setAsideText'),
-      buttons: [{ title: t('common.setAside'), testID: 'confirm', value: true }],
-    };
-    if (await overlay.ask(question))
+    if (await confirmSetAside(overlay, t, 'storage'))
       setAsideUnreadable().catch(() => overlay.toast({ key: 'storage.setAsideFailed' }));
   }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useApp, useAppState } from '../../context/appContext';
 import { Group, Row, ToggleRow } from '../common/Rows';
+import { confirmSetAside } from './confirmSetAside';
 
 export function SyncRows() {
   const { t } = useTranslation();
@@ -13,13 +14,7 @@ export function SyncRows() {
     .join(' – ');
 
   async function setAside() {
-    const question = {
-      icon: 'archive-outline',
-      title: t('sync.setAside'),
-      text: t('sync.setAsideText'),
-      buttons: [{ title: t('common.setAside'), testID: 'confirm', value: true }],
-    };
-    if (await overlay.ask(question)) sync.setAside();
+    if (await confirmSetAside(overlay, t, 'sync')) sync.setAside();
   }
 
   return (
