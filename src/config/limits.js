@@ -13,7 +13,9 @@ export const OTHER_VIDEOS_KEPT = 200;
 export const SHORT_MAX_SEC = 60;
 export const FEED_ENTRIES = 15;
 export const FIRST_SCREEN_ITEMS = 24;
-export const SEARCH_CACHE_CHARS = 24 * MEGABYTE;
+export const SEARCH_CACHE_BYTES = 24 * MEGABYTE;
+// More changes than this, and a list is worked out afresh instead of patched.
+export const PATCH_MAX = 256;
 export const TOAST_MS = 5 * SECOND_MS;
 export const UNDO_MS = 8 * SECOND_MS;
 
@@ -33,6 +35,8 @@ export const PAGE_MAX_BYTES = 8 * MEGABYTE;
 
 // Storage. 50 descriptions of 5,000 three-byte characters stay under 1 MB.
 export const VIDEOS_A_PAGE = 50;
+export const VIDEO_PAGES_A_READ = 200;
+export const DESCRIPTION_PAGES_A_READ = 8;
 export const TITLE_MAX = 200;
 export const DESCRIPTION_MAX = 5000;
 export const MARK_SHARDS = 1024;

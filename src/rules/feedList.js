@@ -1,4 +1,5 @@
 import { compareText, fold } from '../utils/text';
+import { joinLists } from './liveList';
 
 export const NO_FOLDER = 'none';
 
@@ -8,30 +9,23 @@ export const byName = (items) =>
     .sort(([a, first], [b, second]) => compareText(a, b) || compareText(first.id, second.id))
     .map(([, item]) => item);
 
-// Two channels can list one video. It is shown once.
-export function withoutRepeats(videos) {
-  const ids = new Set();
-  return videos.filter((video) => !ids.has(video.id) && ids.add(video.id));
-}
+const reversals = new WeakMap();
+export const reversed = (list) =>
+  reversals.get(list) ?? reversals.set(list, list.slice().reverse()).get(list);
 
-// `groups` fixes the order, so that marking a video never moves another group. Empty groups are left out.
-export function groupVideos(videos, { groups, groupIdOf }, collapsedGroups) {
-  const members = new Map();
-  for (const video of videos) {
-    const id = groupIdOf(video);
-    if (members.has(id)) members.get(id).push(video);
-    else members.set(id, [video]);
-  }
+// `members` maps a group to its videos. `groups` fixes the order, so that marking a video never moves another
+// group. Empty groups are left out.
+export function withHeaders(members, groups, collapsedGroups, isReversed) {
   const collapsed = new Set(collapsedGroups);
-  const items = [];
-  for (const group of groups) {
-    const inGroup = members.get(group.id);
-    if (!inGroup) continue;
-    const isCollapsed = collapsed.has(group.key);
-    items.push({ isHeader: true, id: group.key, name: group.name, isCollapsed, videos: inGroup });
-    if (!isCollapsed) for (const video of inGroup) items.push(video);
+  const pieces = [];
+  for (const { id, key, name } of groups) {
+    if (!members.get(id)?.length) continue;
+    const videos = isReversed ? reversed(members.get(id)) : members.get(id);
+    const isCollapsed = collapsed.has(key);
+    pieces.push([{ isHeader: true, id: key, name, isCollapsed, videos }]);
+    if (!isCollapsed) pieces.push(videos);
   }
-  return items;
+  return joinLists(pieces);
 }
 
 export function groupingBy(grouping, channels, folders) {

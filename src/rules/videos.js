@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import { FEED_ENTRIES, OTHER_VIDEOS_KEPT, SHORT_MAX_SEC, VIDEOS_A_PAGE } from '../config/limits';
 import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
 import { isNumber, isText, matching, optional, shape } from '../utils/shape';
@@ -12,6 +13,7 @@ export const makeVideo = (fields, channelId = fields.channelId, page = fields.pa
   publishedAt: fields.publishedAt,
   thumbnailUrl: fields.thumbnailUrl || '',
   durationSec: fields.durationSec || 0,
+  descriptionPage: fields.descriptionPage || 0,
   fingerprint: fields.fingerprint || 0,
   isShort: Boolean(fields.isShort),
   isVertical: Boolean(fields.isVertical),
@@ -19,11 +21,19 @@ export const makeVideo = (fields, channelId = fields.channelId, page = fields.pa
   hasNoViews: Boolean(fields.hasNoViews),
 });
 
-export const storedForm = ({ channelId, page, id, title, publishedAt, ...rest }) => ({
-  id,
-  title,
-  publishedAt,
-  ...Object.fromEntries(Object.entries(rest).filter(([, value]) => value)),
+// JSON leaves out what is undefined. The channel and the page are in the key.
+export const storedForm = (video) => ({
+  id: video.id,
+  title: video.title,
+  publishedAt: video.publishedAt,
+  thumbnailUrl: video.thumbnailUrl || undefined,
+  durationSec: video.durationSec || undefined,
+  descriptionPage: video.descriptionPage || undefined,
+  fingerprint: video.fingerprint || undefined,
+  isShort: video.isShort || undefined,
+  isVertical: video.isVertical || undefined,
+  isMembersOnly: video.isMembersOnly || undefined,
+  hasNoViews: video.hasNoViews || undefined,
 });
 
 const STORED = {
@@ -32,6 +42,7 @@ const STORED = {
   publishedAt: isNumber,
   thumbnailUrl: optional(isText),
   durationSec: optional(isNumber),
+  descriptionPage: optional(isNumber),
 };
 export const isStoredVideo = shape(STORED);
 export const isVideo = shape({ ...STORED, channelId: matching(CHANNEL_ID) });
@@ -49,17 +60,8 @@ export const noteOf = (video, at) => ({
   isMembersOnly: video.isMembersOnly,
 });
 
-export const newestFirst = (a, b) => b.publishedAt - a.publishedAt || compareText(a.id, b.id);
-
-export function mergeSorted(first, second) {
-  const merged = [];
-  let index = 0;
-  for (const video of first) {
-    while (index < second.length && newestFirst(second[index], video) < 0) merged.push(second[index++]);
-    merged.push(video);
-  }
-  return merged.concat(second.slice(index));
-}
+export const newestFirst = (a, b) =>
+  b.publishedAt - a.publishedAt || compareText(a.id, b.id) || compareText(a.channelId, b.channelId);
 
 const isSameVideo = (a, b) => Object.keys(a).every((key) => a[key] === b[key]);
 
@@ -70,18 +72,15 @@ export function changesFromFeed(known, entries, channelId) {
   let page = known.reduce((last, video) => Math.max(last, video.page), 0);
   let room = VIDEOS_A_PAGE - known.filter((video) => video.page === page).length;
   const changes = [];
-  for (const entry of entries) {
+  for (const entry of uniqBy(entries, 'id')) {
     const before = byId.get(entry.id);
     if (!before && room-- <= 0) {
       page++;
       room = VIDEOS_A_PAGE - 1;
     }
-
     const fields = { ...before, ...entry, isShort: entry.isShort || before?.isShort };
     const video = makeVideo(fields, channelId, before?.page ?? page);
     if (before && isSameVideo(before, video)) continue;
-    byId.set(video.id, video);
-
     changes.push({ video, isNew: !before, description: entry.description });
   }
   return changes;

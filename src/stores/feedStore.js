@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { emptyReason, groupingBy, groupVideos } from '../rules/feedList';
+import { emptyReason, groupingBy, reversed, withHeaders } from '../rules/feedList';
+import { liveFilter, liveGroups } from '../rules/liveList';
 import { memoLast } from '../utils/memo';
 import { fold } from '../utils/text';
 
@@ -20,42 +21,42 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
     list.map(({ id, name, title }) => [id, fold(`${name}\n${title}`)]),
   );
 
+  const matchRule = memoLast((needle, described, names) => {
+    const named = new Set(names.filter(([, name]) => name.includes(needle)).map(([id]) => id));
+    return (video) =>
+      described.has(video.id) || named.has(video.channelId) || foldedTitleOf(video).includes(needle);
+  });
   function searcher() {
-    const at = memoLast((list, needle, described, names) => {
-      const named = new Set(names.filter(([, name]) => name.includes(needle)).map(([id]) => id));
-      return list.filter(
-        (video) =>
-          named.has(video.channelId) || described.has(video.id) || foldedTitleOf(video).includes(needle),
-      );
-    });
+    const matchesIn = liveFilter();
     return (list) => {
       const { needle, described } = search.store.getState();
-      return needle ? at(list, needle, described, foldedNamesAt(channels())) : list;
+      return needle ? matchesIn(list, matchRule(needle, described, foldedNamesAt(channels()))) : list;
     };
   }
   const searchView = searcher();
   const searchAll = searcher();
   const found = () => searchView(views[view()]());
 
+  const unheldRule = memoLast((held) => (video) => !held.has(video.id));
+  const unheldIn = liveFilter();
+  function unheld() {
+    const { held } = store.getState();
+    return held.size ? unheldIn(found(), unheldRule(held)) : found();
+  }
+
   // History is always last opened first.
   const isArrangeable = () => view() !== 'history';
-  const shownAt = memoLast((list, held, isReversed) => {
-    const shown = held.size ? list.filter((video) => !held.has(video.id)) : list;
-    return isReversed ? [...shown].reverse() : shown;
-  });
-  const shown = () =>
-    shownAt(found(), store.getState().held, isArrangeable() && profiles.preferences().sort === 'oldest');
+  const isReversed = () => isArrangeable() && profiles.preferences().sort === 'oldest';
+  const shown = () => (isReversed() ? reversed(unheld()) : unheld());
 
   const groupingAt = memoLast(groupingBy);
-  const groupedAt = memoLast(groupVideos);
+  const groupsIn = liveGroups();
+  const withHeadersAt = memoLast(withHeaders);
   function items() {
     const { grouping, collapsedGroups } = profiles.preferences();
     if (grouping === 'none' || !isArrangeable()) return shown();
-    return groupedAt(
-      shown(),
-      groupingAt(grouping, channels(), library.foldersOf(profiles.activeId())),
-      collapsedGroups,
-    );
+    const { groups, groupIdOf } = groupingAt(grouping, channels(), library.foldersOf(profiles.activeId()));
+    return withHeadersAt(groupsIn(unheld(), groupIdOf), groups, collapsedGroups, isReversed());
   }
 
   const toTop = (changes) => store.setState({ held: NO_IDS, jump: {}, ...changes });
@@ -63,7 +64,6 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
 
   videos.store.subscribe(({ arrived }, before) => {
     if (arrived === before.arrived || !arrived.length) return;
-    if (search.store.getState().needle) search.renew();
     if (isScrolled && (view() === 'unwatched' || view() === 'all')) {
       store.setState(({ held }) => ({ held: new Set([...held, ...arrived]) }));
     }
@@ -97,7 +97,7 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
     isArrangeable,
     openDefaultView,
     emptyReason: () => (items().length ? null : whyEmpty()),
-    heldCount: () => found().length - shown().length,
+    heldCount: () => found().length - unheld().length,
     matchesInAll: () => searchAll(views.all()).length,
     setView: (name) => toTop({ view: name }),
     arrange(name, value) {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { PATCH_MAX } from '../config/limits';
 import { isExpiredTombstone, winnerOf, withoutQueue } from '../rules/merge';
 import {
   addressOf,
@@ -20,6 +21,7 @@ export function createRecordStore({ services, vault }) {
     edits: 0,
     ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, 0])),
   }));
+  const lastChanges = {};
   const shards = new Map();
   const tables = new Map(RECORD_KINDS.map((kind) => [kind, new Map()]));
 
@@ -41,12 +43,20 @@ export function createRecordStore({ services, vault }) {
     }
   }
 
-  function announce(kinds, extra) {
+  // Without `addresses`, anything may have changed.
+  function announce(addresses, extra) {
     const state = store.getState();
-    store.setState({
-      ...Object.fromEntries([...new Set(kinds)].map((kind) => [kind, state[kind] + 1])),
-      ...extra,
-    });
+    const kinds = addresses ? [...new Set(addresses.map(({ kind }) => kind))] : RECORD_KINDS;
+    for (const kind of kinds) lastChanges[kind] = addresses?.length <= PATCH_MAX ? addresses : null;
+    store.setState({ ...Object.fromEntries(kinds.map((kind) => [kind, state[kind] + 1])), ...extra });
+  }
+
+  // The subjects of one kind, in any profile, that changed after a revision. Null if that is no longer known.
+  function changedSince(kind, revision) {
+    const age = store.getState()[kind] - revision;
+    if (age === 0) return [];
+    const addresses = age === 1 && lastChanges[kind];
+    return addresses ? addresses.filter((each) => each.kind === kind).map(({ subject }) => subject) : null;
   }
 
   function takeIfNewer(record) {
@@ -76,6 +86,7 @@ export function createRecordStore({ services, vault }) {
   return {
     store,
     all,
+    changedSince,
     revision: (kind) => store.getState()[kind],
     // A profile's live records of one kind, by subject (a channel, folder or video id, or a preference's name).
     table: (kind, profileId) => tables.get(kind).get(profileId) ?? NOTHING,
@@ -93,7 +104,7 @@ export function createRecordStore({ services, vault }) {
         if (isExpiredTombstone(record, now) && record.queued !== 'edit') expired.push(record);
       }
       save(replaceUnedited(expired, () => undefined));
-      announce(RECORD_KINDS);
+      announce();
     },
 
     // Each edit is { kind, profileId, subject, fields }. Null fields delete the record.
@@ -107,10 +118,7 @@ export function createRecordStore({ services, vault }) {
       });
       if (!changes.length) return;
       save(changes);
-      announce(
-        changes.map((edit) => edit.kind),
-        { edits: store.getState().edits + 1 },
-      );
+      announce(changes, { edits: store.getState().edits + 1 });
     },
 
     // The outcome of a sync: `sent` are the local records that the file now accounts for.
@@ -126,7 +134,7 @@ export function createRecordStore({ services, vault }) {
           withoutQueue,
         ),
       ]);
-      if (changed.length) announce(changed.map((address) => address.kind));
+      if (changed.length) announce(changed);
     },
   };
 }

@@ -1,86 +1,90 @@
 import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 import { createStore } from 'zustand/vanilla';
-import { PUBLISH_EVERY_MS } from '../config/limits';
-import {
-  changesFromFeed,
-  isStoredVideo,
-  makeVideo,
-  mergeSorted,
-  newestFirst,
-  storedForm,
-} from '../rules/videos';
+import { PUBLISH_EVERY_MS, VIDEO_PAGES_A_READ } from '../config/limits';
+import { isSamePlace, joinLists, patch } from '../rules/liveList';
+import { createVideoIndex } from '../rules/videoIndex';
+import { changesFromFeed, isStoredVideo, makeVideo, newestFirst, storedForm } from '../rules/videos';
 import { listOf } from '../utils/shape';
 
-const KEYS_A_READ = 200;
 const NONE = [];
-const channelIn = (key) => key.split('/')[1];
+const listed = (videos) => ({ sorted: videos.sort(newestFirst), index: createVideoIndex(videos) });
 
 // The videos of every followed channel, stored in pages for each channel and apart from anyone's marks.
-// `sorted` is all of them, newest first; `arrived` holds the ids that a refresh has just added to it.
+// `sorted` is all of them, newest first, and `index` the same by id; `arrived` holds the ids that a refresh has
+// just added.
 export function createVideoStore({ services, vault, descriptions, channelInfo }) {
-  const store = createStore(() => ({ sorted: NONE, arrived: NONE, isLoaded: false }));
+  const store = createStore(() => ({ ...listed([]), arrived: NONE, isLoaded: false }));
   const byChannel = new Map();
-  const unpublished = new Set();
-  const turns = new Map();
+  const unpublished = [];
   let arrived = [];
   let cancelPublish = null;
-  let loading;
+  let lastTurn;
 
   const ofChannel = (channelId) => byChannel.get(channelId) ?? NONE;
 
-  // Shows and stores what has changed. Merging it into the sorted list costs far less than sorting again.
+  // Shows and stores what has changed.
   function publish() {
     cancelPublish?.();
     cancelPublish = null;
-    if (unpublished.size) {
-      const kept = store.getState().sorted.filter((video) => !unpublished.has(video.channelId));
-      const sorted = mergeSorted(kept, [...unpublished].flatMap(ofChannel).sort(newestFirst));
+    if (unpublished.length) {
+      const { sorted, index } = store.getState();
+      const touched = unpublished.splice(0).flatMap(({ outgoing, incoming }) => {
+        outgoing.forEach(index.remove);
+        incoming.forEach(index.add);
+        return [...outgoing, ...incoming];
+      });
+      const versionOf = (video) => index.copiesOf(video.id).find((copy) => isSamePlace(copy, video));
       const ids = arrived;
-      unpublished.clear();
       arrived = [];
-      store.setState({ sorted, arrived: ids });
+      store.setState({ sorted: patch(sorted, touched, versionOf), arrived: ids });
     }
     channelInfo.announce();
     vault.flush();
   }
 
-  function savePage(channelId, page) {
-    vault.stage(`videos/${channelId}/${page}`, () => {
-      const videos = ofChannel(channelId).filter((video) => video.page === page);
-      return videos.length ? videos.map(storedForm) : undefined;
-    });
+  function savePagesOf(touched) {
+    for (const { channelId, page } of touched) {
+      vault.stage(`videos/${channelId}/${page}`, () => {
+        const videos = ofChannel(channelId).filter((video) => video.page === page);
+        return videos.length ? videos.map(storedForm) : undefined;
+      });
+    }
   }
 
-  function change(channelId, changed, removed = NONE) {
-    const touched = [...changed, ...removed];
+  function change(channelId, incoming, removed = NONE) {
+    const touched = [...incoming, ...removed];
     if (!touched.length) return;
     const ids = new Set(touched.map((video) => video.id));
-    byChannel.set(channelId, [...ofChannel(channelId).filter((video) => !ids.has(video.id)), ...changed]);
-    new Set(touched.map((video) => video.page)).forEach((page) => savePage(channelId, page));
-    unpublished.add(channelId);
+    const [outgoing, kept] = partition(ofChannel(channelId), (video) => ids.has(video.id));
+    byChannel.set(channelId, [...kept, ...incoming]);
+    unpublished.push({ outgoing, incoming });
+    savePagesOf(touched);
   }
 
-  // A channel's changes wait for the load and for each other, since each reads a page before rewriting it.
-  function inTurn(channelId, action) {
-    const turn = (turns.get(channelId) ?? loading).then(action);
-    const done = turn.catch(() => {}).then(() => turns.get(channelId) === done && turns.delete(channelId));
-    turns.set(channelId, done);
+  // Changes wait for the load and for each other, since one may read a page of descriptions before rewriting it.
+  function inTurn(action) {
+    const turn = lastTurn.then(action);
+    lastTurn = turn.catch(() => {});
     return turn;
   }
 
   async function load() {
-    for (const keys of chunk(vault.keysUnder('videos/'), KEYS_A_READ)) {
+    for (const keys of chunk(vault.keysUnder('videos/'), VIDEO_PAGES_A_READ)) {
       const pages = await vault.read(keys, listOf(isStoredVideo));
       keys.forEach((key, index) => {
-        const [, channelId, page] = key.split('/');
+        const [, name, page] = key.split('/');
+        // A channel's videos share one string, which makes every lookup by channel cheaper.
+        const channelId = ofChannel(name)[0]?.channelId ?? name;
         const videos = (pages[index] ?? NONE).map((fields) => makeVideo(fields, channelId, Number(page)));
-        byChannel.set(channelId, [...ofChannel(channelId), ...videos]);
+        byChannel.set(channelId, ofChannel(channelId).concat(videos));
       });
     }
     // An unreadable page that has become readable again holds videos that were fetched anew meanwhile.
     byChannel.forEach((videos, channelId) => byChannel.set(channelId, uniqBy(videos, 'id')));
-    store.setState({ sorted: [...byChannel.values()].flat().sort(newestFirst), isLoaded: true });
+    store.setState({ ...listed(joinLists([...byChannel.values()])), isLoaded: true });
+    await descriptions.load();
   }
 
   return {
@@ -90,28 +94,26 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
     publishSoon: () => (cancelPublish ??= services.clock.after(PUBLISH_EVERY_MS, publish)),
     find: (channelId, id) => ofChannel(channelId).find((video) => video.id === id),
     // Shows a few videos until the rest have been read. They are never written back.
-    preview: (videos) =>
-      store.setState({ sorted: videos.map((video) => makeVideo(video)).sort(newestFirst) }),
+    preview: (videos) => store.setState(listed(videos.map((video) => makeVideo(video)))),
     // `when` is the moment to begin. Changes asked for before then wait.
-    load: (when) => (loading = when.then(load)),
+    load: (when) => (lastTurn = when.then(load)),
 
     // Merges a feed's entries and gives how many were new. `isWanted` is asked at the last moment, so a fetch that
     // ends after an unfollow is dropped; `surplusIn` picks the videos that need not be kept.
     ingest: (channelId, entries, { isWanted, surplusIn, isArrival }) =>
-      inTurn(channelId, async () => {
+      inTurn(async () => {
         const planned = changesFromFeed(ofChannel(channelId), entries, channelId);
+        if (!planned.length) return 0;
         const added = planned.filter(({ isNew }) => isNew).map(({ video }) => video);
         const inFeed = new Set(entries.map((entry) => entry.id));
         const surplus = () =>
           surplusIn([...ofChannel(channelId), ...added]).filter((video) => !inFeed.has(video.id));
         const doomed = added.length ? surplus() : NONE;
-        const saveDescriptions = await descriptions.prepare([
-          ...planned.map(({ video, description }) => [video, description]),
-          ...doomed.map((video) => [video, '']),
-        ]);
+        const setText = await descriptions.open([...planned.map(({ video }) => video), ...doomed]);
         if (!isWanted()) return 0;
-        saveDescriptions();
         const removed = doomed.length ? surplus().filter((video) => doomed.includes(video)) : NONE;
+        removed.forEach((video) => setText(video));
+        for (const { video, description } of planned) video.descriptionPage = setText(video, description);
         change(
           channelId,
           planned.map(({ video }) => video),
@@ -122,21 +124,24 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
       }),
 
     // `changesOf` is given the channel's videos, and gives those that it changed.
-    update: (channelId, changesOf) =>
-      inTurn(channelId, () => change(channelId, changesOf(ofChannel(channelId)))),
+    update: (channelId, changesOf) => inTurn(() => change(channelId, changesOf(ofChannel(channelId)))),
 
     keepOnly(isFollowed) {
-      const isOrphan = (key) => !isFollowed(channelIn(key));
-      for (const channelId of [...byChannel.keys()].filter((id) => !isFollowed(id))) {
-        change(channelId, NONE, ofChannel(channelId));
-        byChannel.delete(channelId);
-      }
-      descriptions.pageKeys().filter(isOrphan).forEach(descriptions.remove);
-      channelInfo
-        .ids()
-        .filter((id) => !isFollowed(id))
-        .forEach(channelInfo.remove);
-      if (unpublished.size) publish();
+      const isGone = (id) => !isFollowed(id);
+      const channelIds = [...byChannel.keys()].filter(isGone);
+      const outgoing = joinLists(channelIds.map(ofChannel));
+      channelIds.forEach((id) => byChannel.delete(id));
+      channelInfo.ids().filter(isGone).forEach(channelInfo.remove);
+      if (!outgoing.length) return;
+      unpublished.push({ outgoing, incoming: NONE });
+      publish();
+      // Only the videos say where their descriptions are, so they leave the disk last, and after a kill the next
+      // launch finishes the job.
+      inTurn(async () => {
+        await descriptions.erase(outgoing);
+        savePagesOf(outgoing);
+        vault.flush();
+      });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { HISTORY_CAP } from '../config/limits';
 import { maySee } from '../rules/access';
-import { withoutRepeats } from '../rules/feedList';
+import { liveFilter } from '../rules/liveList';
 import { isNewTo, isWatched } from '../rules/unwatched';
 import { makeVideo } from '../rules/videos';
 import { memoLast } from '../utils/memo';
@@ -9,18 +9,31 @@ import { compareText } from '../utils/text';
 // The active profile's four views, newest first. Never stored: videos, subscriptions and marks are the truth.
 export function createViewStore({ records, library, videos }) {
   const sorted = () => videos.store.getState().sorted;
+  const index = () => videos.store.getState().index;
+  const [allIn, recentIn, unwatchedIn] = [liveFilter(), liveFilter(), liveFilter()];
 
-  const allAt = memoLast((list, viewer) => withoutRepeats(list.filter((video) => maySee(video, viewer))));
-  const all = () => allAt(sorted(), library.viewer());
+  // A video that two channels list is shown once.
+  const allRule = memoLast((viewer, { isFirstCopy }) => {
+    const isShown = (video) => maySee(video, viewer);
+    return (video) => isShown(video) && isFirstCopy(video, isShown);
+  });
+  const all = () => allIn(sorted(), allRule(library.viewer(), index(), index().repeatsRevision()));
 
-  const recentAt = memoLast((list, { subscriptions }) =>
-    list.filter((video) => isNewTo(video, subscriptions.get(video.channelId))),
+  const recentRule = memoLast(
+    ({ subscriptions }) =>
+      (video) =>
+        isNewTo(video, subscriptions.get(video.channelId)),
   );
-  const recent = () => recentAt(all(), library.viewer());
+  const recent = () => recentIn(all(), recentRule(library.viewer()));
 
-  const unwatchedAt = memoLast((list, marks) => list.filter((video) => !isWatched(marks.get(video.id))));
-  const unwatched = () =>
-    unwatchedAt(recent(), records.table('watched', library.viewer().profileId), records.revision('watched'));
+  const unwatchedRule = memoLast((marks) => (video) => !isWatched(marks.get(video.id)));
+  let marksRevision;
+  function unwatched() {
+    const marked = records.changedSince('watched', marksRevision);
+    marksRevision = records.revision('watched');
+    const rule = unwatchedRule(records.table('watched', library.viewer().profileId));
+    return unwatchedIn(recent(), rule, marked && marked.flatMap(index().copiesOf));
+  }
 
   function notedView(kind, cap) {
     const at = memoLast((viewer) =>

@@ -48,11 +48,11 @@ function Chapters({ chapters }) {
 export function Description({ video, isKid }) {
   const { descriptions, player, services } = useApp();
   const color = useColors().accent;
-  const { id, channelId, page, durationSec } = video;
+  const { id, channelId, descriptionPage, durationSec } = video;
   const [text, setText] = useState('');
   useEffect(() => {
-    descriptions.of({ id, channelId, page }).then(setText);
-  }, [descriptions, id, channelId, page]);
+    descriptions.of({ id, channelId, descriptionPage }).then(setText);
+  }, [descriptions, id, channelId, descriptionPage]);
   const parts = useMemo(() => splitDescription(text, durationSec), [text, durationSec]);
   const chapters = useMemo(() => parseChapters(text, durationSec), [text, durationSec]);
 
