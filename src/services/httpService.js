@@ -1,18 +1,22 @@
-import axios from 'axios';
+import { Axios } from 'axios';
 import { FETCH_TIMEOUT_MS } from '../config/limits';
 import { Problem } from '../utils/problem';
+
+// Without axios's defaults, which it would merge afresh into each of a thousand requests.
+const client = new Axios({
+  adapter: 'xhr',
+  timeout: FETCH_TIMEOUT_MS,
+  responseType: 'text',
+  withCredentials: false,
+  withXSRFToken: false,
+});
 
 // Gives { status, text, url } for any answer, `url` being where redirects led. Throws a Problem for none.
 export async function getText(url, { maxBytes, headers }) {
   const controller = new AbortController();
-  const response = await axios
+  const response = await client
     .get(url, {
       headers,
-      timeout: FETCH_TIMEOUT_MS,
-      responseType: 'text',
-      transformResponse: [],
-      withCredentials: false,
-      validateStatus: null,
       signal: controller.signal,
       onDownloadProgress: ({ loaded, total }) =>
         Math.max(loaded, total ?? 0) > maxBytes && controller.abort(),

@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { DESCRIPTION_MAX, TITLE_MAX } from '../config/limits';
 import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
 import { Problem } from './problem';
-import { clip, hashOf } from './text';
+import { clip, fingerprintOf } from './text';
 
 // Entities are decoded below, in the few fields that are used, so a DOCTYPE can define none.
 const parser = new XMLParser({
@@ -11,6 +11,7 @@ const parser = new XMLParser({
   attributeNamePrefix: '@',
   parseTagValue: false,
   processEntities: false,
+  jPath: false,
   isArray: (name) => name === 'entry' || name === 'link',
 });
 
@@ -51,19 +52,27 @@ function readXml(xml) {
   }
 }
 
-// What changes for weeks without changing the video: the update time, the rating, and any view count but 0.
-const RESTLESS = /<updated>[^<]*|<media:starRating[^>]*| views="[1-9]\d*"/g;
+// What changes for weeks without changing the video (the update time, the rating, any view count but 0), and what
+// is never read.
+const NOISE =
+  /<(?:updated>[^<]*<\/updated|media:(?:title>[^<]*<\/media:title|(?:starRating|content) [^>]*\/|statistics views="[1-9]\d*"\/)|author>\s*<name>[^<]*<\/name>\s*<uri>[^<]*<\/uri>\s*<\/author)>/g;
 
 // Parsing is most of a refresh's work, and most entries are as they were. Those are cut out by fingerprint.
 function withoutKnown(xml, fingerprints) {
-  const [head, ...entries] = xml.split('<entry>');
-  return entries.reduce((kept, text) => {
-    const end = text.indexOf('</entry>') + '</entry>'.length;
-    const fingerprint = hashOf(text.slice(0, end).replace(RESTLESS, ''));
-    return (
-      kept + (fingerprints.has(fingerprint) ? text.slice(end) : `<entry fingerprint="${fingerprint}">${text}`)
-    );
-  }, head);
+  const start = xml.indexOf('<entry>');
+  if (start < 0) return xml;
+  const [, ...entries] = xml.slice(start).replace(NOISE, '').split('<entry>');
+  return entries.reduce(
+    (kept, text) => {
+      const end = text.indexOf('</entry>') + '</entry>'.length;
+      const fingerprint = fingerprintOf(text.slice(0, end));
+      return (
+        kept +
+        (fingerprints.has(fingerprint) ? text.slice(end) : `<entry fingerprint="${fingerprint}">${text}`)
+      );
+    },
+    xml.slice(0, start),
+  );
 }
 
 // `entries` leaves out those whose fingerprint is among `known`.

@@ -40,6 +40,26 @@ export function hashOf(text) {
   return hash >>> 0;
 }
 
+const encoder = new TextEncoder();
+let bytes = new Uint8Array(0);
+let words;
+
+// A hash for long text, taken four bytes at a step.
+export function fingerprintOf(text) {
+  if (bytes.length < 4 * (text.length + 1)) {
+    words = new Int32Array(text.length + 1);
+    bytes = new Uint8Array(words.buffer);
+  }
+  const { written } = encoder.encodeInto(text, bytes);
+  bytes.fill(0, written, written + 3);
+  let hash = written;
+  for (let index = 0; 4 * index < written; index++) {
+    hash = Math.imul(hash ^ words[index], 0x5bd1e995);
+    hash ^= hash >>> 15;
+  }
+  return hash >>> 0;
+}
+
 // JSON that is safe inside a script element.
 export const scriptJson = (value) =>
   JSON.stringify(value).replace(
