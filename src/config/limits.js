@@ -13,6 +13,8 @@ export const OTHER_VIDEOS_KEPT = 200;
 export const SHORT_MAX_SEC = 60;
 export const FEED_ENTRIES = 15;
 export const FIRST_SCREEN_ITEMS = 24;
+export const SEARCH_GLANCE_VIDEOS = 1000;
+export const SEARCH_PAUSE_MS = 250;
 export const SEARCH_CACHE_BYTES = 24 * MEGABYTE;
 // More changes than this, and a list is worked out afresh instead of patched.
 export const PATCH_MAX = 256;

@@ -1,3 +1,4 @@
+import { FIRST_SCREEN_ITEMS, SEARCH_GLANCE_VIDEOS } from '../config/limits';
 import { compareText, fold } from '../utils/text';
 import { joinLists } from './liveList';
 
@@ -12,6 +13,14 @@ export const byName = (items) =>
 const reversals = new WeakMap();
 export const reversed = (list) =>
   reversals.get(list) ?? reversals.set(list, list.slice().reverse()).get(list);
+
+// A screenful of matches from the end of a list that is shown first, in the list's own order.
+export function firstMatches(list, isReversed, isMatch) {
+  const top = isReversed ? list.slice(-SEARCH_GLANCE_VIDEOS).reverse() : list.slice(0, SEARCH_GLANCE_VIDEOS);
+  let room = FIRST_SCREEN_ITEMS;
+  const matches = top.filter((video) => room > 0 && isMatch(video) && room--);
+  return isReversed ? matches.reverse() : matches;
+}
 
 // `members` maps a group to its videos. `groups` fixes the order, so that marking a video never moves another
 // group. Empty groups are left out.

@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 import { emptyReason, groupingBy, reversed, withHeaders } from '../rules/feedList';
 import { liveFilter, liveGroups } from '../rules/liveList';
 import { memoLast } from '../utils/memo';
-import { fold } from '../utils/text';
 
 const NO_IDS = new Set();
 
@@ -10,32 +9,17 @@ const NO_IDS = new Set();
 // `held` back, so that nothing moves under a finger. `jump` asks the list to scroll to an id, or to the top.
 export function createFeedStore({ profiles, family, library, views, videos, search, refresh, channelInfo }) {
   const store = createStore(() => ({ view: 'unwatched', held: NO_IDS, jump: null }));
-  const foldedTitles = new WeakMap();
   let isScrolled = false;
 
   const view = () => store.getState().view;
   const channels = () => library.channelsOf(profiles.activeId());
-  const foldedTitleOf = (video) =>
-    foldedTitles.get(video) ?? foldedTitles.set(video, fold(video.title)).get(video);
-  const foldedNamesAt = memoLast((list) =>
-    list.map(({ id, name, title }) => [id, fold(`${name}\n${title}`)]),
-  );
+  // History is always last opened first.
+  const isArrangeable = () => view() !== 'history';
+  const isReversed = () => isArrangeable() && profiles.preferences().sort === 'oldest';
+  const isGrouped = () => isArrangeable() && profiles.preferences().grouping !== 'none';
 
-  const matchRule = memoLast((needle, described, names) => {
-    const named = new Set(names.filter(([, name]) => name.includes(needle)).map(([id]) => id));
-    return (video) =>
-      described.has(video.id) || named.has(video.channelId) || foldedTitleOf(video).includes(needle);
-  });
-  function searcher() {
-    const matchesIn = liveFilter();
-    return (list) => {
-      const { needle, described } = search.store.getState();
-      return needle ? matchesIn(list, matchRule(needle, described, foldedNamesAt(channels()))) : list;
-    };
-  }
-  const searchView = searcher();
-  const searchAll = searcher();
-  const found = () => searchView(views[view()]());
+  const [searchView, searchAll] = [search.filter(), search.filter()];
+  const found = () => searchView(views[view()](), isReversed());
 
   const unheldRule = memoLast((held) => (video) => !held.has(video.id));
   const unheldIn = liveFilter();
@@ -44,9 +28,6 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
     return held.size ? unheldIn(found(), unheldRule(held)) : found();
   }
 
-  // History is always last opened first.
-  const isArrangeable = () => view() !== 'history';
-  const isReversed = () => isArrangeable() && profiles.preferences().sort === 'oldest';
   const shown = () => (isReversed() ? reversed(unheld()) : unheld());
 
   const groupingAt = memoLast(groupingBy);
@@ -54,7 +35,7 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
   const withHeadersAt = memoLast(withHeaders);
   function items() {
     const { grouping, collapsedGroups } = profiles.preferences();
-    if (grouping === 'none' || !isArrangeable()) return shown();
+    if (!isGrouped()) return shown();
     const { groups, groupIdOf } = groupingAt(grouping, channels(), library.foldersOf(profiles.activeId()));
     return withHeadersAt(groupsIn(unheld(), groupIdOf), groups, collapsedGroups, isReversed());
   }
@@ -99,6 +80,9 @@ export function createFeedStore({ profiles, family, library, views, videos, sear
     emptyReason: () => (items().length ? null : whyEmpty()),
     heldCount: () => found().length - unheld().length,
     matchesInAll: () => searchAll(views.all()).length,
+    // The top of a grouped list can be any part of the view.
+    type: (query) =>
+      isGrouped() ? search.setQuery(query) : search.type(query, views[view()](), isReversed()),
     setView: (name) => toTop({ view: name }),
     arrange(name, value) {
       family.setPreference(profiles.activeId(), name, value);

@@ -1,97 +1,90 @@
-import chunk from 'lodash/chunk';
-import sumBy from 'lodash/sumBy';
 import { createStore } from 'zustand/vanilla';
-import { DESCRIPTION_PAGES_A_READ, SEARCH_CACHE_BYTES } from '../config/limits';
+import { FIRST_SCREEN_ITEMS, SEARCH_GLANCE_VIDEOS, SEARCH_PAUSE_MS } from '../config/limits';
+import { firstMatches } from '../rules/feedList';
+import { liveFilter } from '../rules/liveList';
 import { memoLast } from '../utils/memo';
-import { bytesOf, finderOf, pack } from '../utils/searchText';
+import { needleOf } from '../utils/searchText';
 import { fold } from '../utils/text';
+import { createDescriptionFinder } from './descriptionFinder';
 
-const IDLE = { query: '', needle: '', described: new Set(), isScanning: false };
+const IDLE = { query: '', needle: '', described: new Set(), isScanning: false, isGlance: false };
 
-// The search field, and the ids of the videos whose description matches it. While the field is in use, folded
-// descriptions are kept in memory up to a limit, the newest first; the rest are read from disk for each query.
-export function createSearchStore({ descriptions, records, videos, views, profiles }) {
+// The search field, and the videos that match it. `described` holds the ids whose description is known to.
+// While typing goes on in a long list, only its first screen is worked out: a glance.
+export function createSearchStore({ services, descriptions, records, videos, library, views, profiles }) {
   const store = createStore(() => IDLE);
-  const cache = new Map();
-  // For each page, a phrase that it lacks. Whatever is typed on from there need not be looked for in it.
-  const misses = new Map();
-  let cachedBytes = 0;
-  let isInUse = false;
+  const foldedTitles = new WeakMap();
+  let finder = null;
+  let scanned = null;
   let scans = 0;
-  let scanned;
+  let cancelPause;
 
-  const pagesOf = memoLast((list) => [...new Set(list.map((video) => video.descriptionPage))]);
+  const openFinder = () => (finder ??= createDescriptionFinder(descriptions));
+  const pagesOf = memoLast((list) => {
+    const numbers = new Set();
+    for (const video of list) numbers.add(video.descriptionPage);
+    return [...numbers].filter(Boolean);
+  });
+  const foldedTitleOf = (video) =>
+    foldedTitles.get(video) ?? foldedTitles.set(video, fold(video.title)).get(video);
+  const namesAt = memoLast((channels) =>
+    channels.map(({ id, name, title }) => [id, fold(`${name}\n${title}`)]),
+  );
+  const names = () => namesAt(library.channelsOf(profiles.activeId()));
 
-  function keep(number, page) {
-    if (cache.has(number) || cachedBytes >= SEARCH_CACHE_BYTES) return;
-    cache.set(number, page);
-    cachedBytes += sumBy(page, bytesOf);
+  function ruleFor(needle, channelNames, isDescribed) {
+    const named = new Set(channelNames.filter(([, name]) => name.includes(needle)).map(([id]) => id));
+    return (video) =>
+      named.has(video.channelId) || foldedTitleOf(video).includes(needle) || isDescribed(video);
+  }
+  const ruleAt = memoLast((needle, channelNames, described) =>
+    ruleFor(needle, channelNames, ({ id }) => described.has(id)),
+  );
+  const glanceAt = memoLast((list, isReversed, needle) =>
+    firstMatches(list, isReversed, ruleFor(needle, names(), openFinder().testFor(needle))),
+  );
+
+  function interrupt() {
+    cancelPause?.();
+    return ++scans;
   }
 
   async function scan(query) {
-    const scanning = ++scans;
-    const needle = fold(query.trim());
-    const holdsNeedle = finderOf(needle);
-    const ids = new Set();
-    function collect(number, page) {
-      if (!needle) return;
-      const found = page.filter(holdsNeedle);
-      for (const { id } of found) ids.add(id);
-      if (!found.length) misses.set(number, needle);
-    }
-
-    const unread = [];
+    const scanning = interrupt();
+    const needle = needleOf(query);
     scanned = views.all();
-    for (const number of pagesOf(scanned)) {
-      if (!number || (misses.has(number) && needle.includes(misses.get(number)))) continue;
-      if (cache.has(number)) collect(number, cache.get(number));
-      else unread.push(number);
-    }
-    isInUse = true;
-    store.setState({
-      query,
-      needle,
-      described: unread.length ? new Set(ids) : ids,
-      isScanning: Boolean(needle) && unread.length > 0,
-    });
-
-    for (const numbers of chunk(unread, DESCRIPTION_PAGES_A_READ)) {
-      if (!needle && cachedBytes >= SEARCH_CACHE_BYTES) return;
-      const changedMeanwhile = new Set();
-      const stopWatching = descriptions.store.subscribe(({ changedPage }) =>
-        changedMeanwhile.add(changedPage),
-      );
-      const pages = await descriptions.entriesOn(numbers).finally(stopWatching);
-      if (!isInUse) return;
-      numbers.forEach((number, index) => {
-        const page = pages[index].map(([id, text]) => ({ id, ...pack(fold(text)) }));
-        collect(number, page);
-        if (changedMeanwhile.has(number)) misses.delete(number);
-        else keep(number, page);
+    const { ids, steps } = openFinder().find(needle, pagesOf(scanned));
+    let shownAt;
+    function show(isScanning) {
+      const { described } = store.getState();
+      const isSame = shownAt !== undefined && described.size === ids.length;
+      store.setState({
+        query,
+        needle,
+        isScanning,
+        isGlance: false,
+        described: isSame ? described : new Set(ids),
       });
-      if (scanning !== scans) return;
-      if (ids.size > store.getState().described.size) store.setState({ described: new Set(ids) });
+      shownAt = services.clock.steadyNow();
     }
-    if (store.getState().isScanning) store.setState({ isScanning: false });
+    show(Boolean(needle) && steps.length > 0);
+    for (const step of steps) {
+      ids.push(...(await step()));
+      if (scanning !== scans) return;
+      if (needle && services.clock.steadyNow() - shownAt >= SEARCH_PAUSE_MS) show(true);
+    }
+    if (store.getState().isScanning) show(false);
   }
+  const renew = () => scan(store.getState().query);
 
   function close() {
-    scans++;
-    isInUse = false;
-    scanned = null;
-    cache.clear();
-    misses.clear();
-    cachedBytes = 0;
+    interrupt();
+    finder?.close();
+    finder = scanned = null;
     store.setState(IDLE);
   }
 
-  descriptions.store.subscribe(({ changedPage }) => {
-    cachedBytes -= sumBy(cache.get(changedPage), bytesOf);
-    cache.delete(changedPage);
-    misses.delete(changedPage);
-  });
   profiles.onSwitch(close);
-  const renew = () => scan(store.getState().query);
   for (const source of [videos, records])
     source.store.subscribe(() => store.getState().needle && views.all() !== scanned && renew());
 
@@ -102,5 +95,27 @@ export function createSearchStore({ descriptions, records, videos, views, profil
     // Reads ahead, for when the field gets the focus.
     renew,
     release: () => !store.getState().query && close(),
+
+    // A key pressed over `list`. The whole search waits for a pause only if a glance fills the screen.
+    type(query, list, isReversed) {
+      const needle = needleOf(query);
+      const isLong = needle && list.length > SEARCH_GLANCE_VIDEOS;
+      if (!isLong || glanceAt(list, isReversed, needle).length < FIRST_SCREEN_ITEMS) return scan(query);
+      interrupt();
+      cancelPause = services.clock.after(SEARCH_PAUSE_MS, renew);
+      return store.setState({ query, needle, isScanning: true, isGlance: true });
+    },
+
+    // Gives a function that narrows a list to its matches, and remembers them.
+    filter() {
+      const matchesIn = liveFilter();
+      return (list, isReversed) => {
+        const { needle, described, isGlance } = store.getState();
+        if (!needle) return list;
+        return isGlance
+          ? glanceAt(list, isReversed, needle)
+          : matchesIn(list, ruleAt(needle, names(), described));
+      };
+    },
   };
 }

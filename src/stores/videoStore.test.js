@@ -102,3 +102,21 @@ test('a video that two channels list shows once, is marked once, and outlives ei
   expect([...counts, copies()]).toEqual([1, 1, 0, 1, 1]);
   expect(await descriptionOf(phone, 'slowloaf000')).toContain('12:30 Setup');
 });
+
+test.each(['newest', 'oldest'])(
+  'a key in a long list shows the true first screen at once, %s first',
+  async (sort) => {
+    const phone = await phoneFollowing('slowloaf');
+    const { feed, search } = phone.app;
+    await upload(phone, 'slowloaf', range(0, 1200));
+    feed.arrange('sort', sort);
+    await search.renew();
+    feed.type('7.');
+    const glance = idsOf(feed.items());
+    await phone.clock.advance(250);
+    expect([glance, feed.items().length]).toEqual([idsOf(feed.items()).slice(0, 24), 120]);
+    // Too few for a glance, so nothing waits.
+    feed.type('77.');
+    expect([feed.items().length, search.store.getState().isScanning]).toEqual([12, false]);
+  },
+);

@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
 
 const NON_ASCII = /[^\0-\x7f]+/g;
 const foldRun = (run) =>
@@ -8,8 +9,12 @@ const foldRun = (run) =>
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
 
+// In Latin text most runs are one accent or dash, and the same few.
+const foldCharacter = memoize(foldRun);
+
 // For search: no case, no accents, and the straight quotes that a phone's keyboard may not type.
-export const fold = (text) => text.toLowerCase().replace(NON_ASCII, foldRun);
+export const fold = (text) =>
+  text.toLowerCase().replace(NON_ASCII, (run) => (run.length > 1 ? foldRun(run) : foldCharacter(run)));
 
 export const lengthOf = (text) => [...text].length;
 

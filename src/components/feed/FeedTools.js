@@ -46,7 +46,7 @@ function SearchField() {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useTranslation();
-  const { search } = useApp();
+  const { feed, search } = useApp();
   const query = useAppValue(() => search.store.getState().query);
   return (
     <View style={styles.field}>
@@ -58,7 +58,7 @@ function SearchField() {
         placeholderTextColor={colors.secondary}
         keyboardAppearance={colors.scheme}
         value={query}
-        onChangeText={search.setQuery}
+        onChangeText={feed.type}
         onFocus={search.renew}
         onBlur={search.release}
         autoCapitalize="none"
