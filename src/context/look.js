@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { ACCENT_NAMES, paletteFor } from '../config/theme';
@@ -22,3 +23,8 @@ export function makeStyles(build) {
     return sheets.get(colors) ?? sheets.set(colors, StyleSheet.create(build(colors))).get(colors);
   };
 }
+
+// A text style for each of the theme's colours, by its name. One from a stylesheet is cheaper to draw than a new one.
+export const useTones = makeStyles(({ scheme, shadow, ...colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);

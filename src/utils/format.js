@@ -18,7 +18,10 @@ const UNITS = [
   ['minute', MINUTE_MS],
 ];
 
-export function formatAge(time, now, t) {
-  const [unit, size] = UNITS.find(([, ms]) => now - time >= ms) ?? [];
-  return unit ? t(`age.${unit}`, { count: Math.floor((now - time) / size) }) : t('age.now');
+// In its largest whole unit.
+export function ageOf(time, now) {
+  const [ageUnit = 'now', size] = UNITS.find(([, ms]) => now - time >= ms) ?? [];
+  return { ageUnit, ageCount: size && Math.floor((now - time) / size) };
 }
+
+export const formatAge = ({ ageUnit, ageCount }, t) => t(`age.${ageUnit}`, { count: ageCount });

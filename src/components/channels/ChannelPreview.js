@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useAppValue } from '../../context/appContext';
 import { newestFirst } from '../../rules/videos';
-import { formatAge } from '../../utils/format';
+import { ageOf, formatAge } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Group, LinkRow, Row } from '../common/Rows';
@@ -52,7 +52,7 @@ export function ChannelPreview({ profileId, preview, onFollow }) {
               key={video.id}
               leading={<Thumbnail video={video} style={styles.picture} />}
               title={video.title}
-              note={formatAge(video.publishedAt, app.services.clock.now(), t)}
+              note={formatAge(ageOf(video.publishedAt, app.services.clock.now()), t)}
             />
           ))}
         </Group>

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useColors } from '../../context/look';
 
-export function Icon({ name, size = 22, tone = 'text' }) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }) {
   const color = useColors()[tone];
   // The size is fixed so that nothing moves when the font arrives.
   return (
@@ -13,4 +14,4 @@ export function Icon({ name, size = 22, tone = 'text' }) {
       aria-hidden
     />
   );
-}
+});

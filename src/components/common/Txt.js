@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { useColors } from '../../context/look';
+import { useTones } from '../../context/look';
 
 const KINDS = StyleSheet.create({
   display: { fontSize: 26, fontWeight: '700' },
@@ -16,6 +16,6 @@ const KINDS = StyleSheet.create({
 
 // `tone` is the name of a theme colour.
 export function Txt({ kind = 'body', tone = 'text', isCentered, style, ...props }) {
-  const color = useColors()[tone];
-  return <Text {...props} style={[KINDS[kind], { color }, isCentered && KINDS.centered, style]} />;
+  const tones = useTones();
+  return <Text {...props} style={[KINDS[kind], tones[tone], isCentered && KINDS.centered, style]} />;
 }

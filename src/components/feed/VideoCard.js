@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApp, useAppState } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
-import { formatAge, formatClock } from '../../utils/format';
+import { ageOf, formatAge, formatClock } from '../../utils/format';
 import { IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
@@ -41,17 +41,16 @@ export const VideoCard = memo(function VideoCard({ video, layout }) {
   const { t } = useTranslation();
   const app = useApp();
 
-  const state = useAppState(({ marks, library, profiles, player, refresh }) => ({
+  const state = useAppState(({ marks, library, profiles, player, services }) => ({
     ...marks.stateOf(video),
     channel: library.nameOf(profiles.activeId(), video.channelId),
     isPlaying: player.store.getState().opening?.videoId === video.id,
-    // Ages are brought up to date after each refresh.
-    rounds: refresh.store.getState().rounds,
+    ...ageOf(video.publishedAt, services.clock.now()),
   }));
   const { watched, watchLater, positionSec, channel, isPlaying } = state;
   const toggles = togglesOf(app, t, video, state);
   const isBeside = layout === 'rows';
-  const age = formatAge(video.publishedAt, app.services.clock.now(), t);
+  const age = formatAge(state, t);
   const status = isPlaying ? t('video.playing') : watched && t('video.watched');
   const spoken = [
     video.title,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { useApp, useAppState } from '../../context/appContext';
-import { formatAge } from '../../utils/format';
+import { ageOf, formatAge } from '../../utils/format';
 import { Button } from '../common/Button';
 import { Txt } from '../common/Txt';
 import { togglesOf } from '../feed/videoActions';
@@ -24,7 +24,9 @@ export function PlayerDetails({ opening, video }) {
     isLive: player.store.getState().isLive,
   }));
   const { watched: toggle } = togglesOf(app, t, video, state);
-  const when = state.isLive ? t('player.live') : formatAge(video.publishedAt, app.services.clock.now(), t);
+  const when = state.isLive
+    ? t('player.live')
+    : formatAge(ageOf(video.publishedAt, app.services.clock.now()), t);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.words}>

@@ -28,7 +28,9 @@ export function SyncRows() {
         disabled={kind === 'none'}
         onChange={(isOn) => (isOn ? sync.turnOn() : sync.turnOff())}
       />
-      {state !== 'off' && <Row icon="sync-outline" title={t('sync.now')} onPress={sync.run} />}
+      {state !== 'off' && (
+        <Row testID="settings-sync-now" icon="sync-outline" title={t('sync.now')} onPress={sync.run} />
+      )}
       {offersSetAside && <Row icon="archive-outline" title={t('sync.setAside')} onPress={setAside} />}
     </Group>
   );
