@@ -4,13 +4,17 @@ import { Problem } from '../utils/problem';
 import { isNumber, listOf, mapOf, optional, parseJson, shape } from '../utils/shape';
 import { isKnownRecord, isValidRecord } from './records';
 
-export const withoutQueue = ({ queued, ...record }) => record;
+export function withoutQueue(record) {
+  if (record.queued === undefined) return record;
+  const { queued, ...rest } = record;
+  return rest;
+}
 
 const canonical = (record) => JSON.stringify(Object.entries(withoutQueue(record)).sort());
 
 const covers = (a, b) =>
   Object.keys(b).every((key) => key === 'queued' || a[key] === b[key] || isEqual(a[key], b[key]));
-const isSame = (a, b) => a.modifiedAt === b.modifiedAt && covers(a, b) && covers(b, a);
+const isSame = (a, b) => a === b || (a.modifiedAt === b.modifiedAt && covers(a, b) && covers(b, a));
 
 // The later edit wins. In a tie a deletion wins, then the greater text, so every device chooses alike.
 export function winnerOf(a, b) {
@@ -48,8 +52,8 @@ function nextWrites(writes, seen, writer) {
   return { ...next, [writer]: (next[writer] ?? 0) + 1 };
 }
 
-// Merges this device's records with the sync file (null if there is none). Gives the file to write (null if it
-// needs no change), the records to take in, the local ones to forget, and what the device has now seen.
+// Merges this device's records with the sync file (null if there is none). Gives the file as it should be, whether
+// that is a change, the records to take in, the local ones to forget, and what the device has now seen.
 export function mergeWithFile({ local, file, seen, writer, now }) {
   const writes = file?.writes ?? {};
   let prunedThrough = file?.prunedThrough ?? 0;
@@ -71,8 +75,11 @@ export function mergeWithFile({ local, file, seen, writer, now }) {
   for (const mine of local) {
     const theirs = merged.get(mine.recordId);
     if (!theirs && wasPruned(mine)) forgotten.push(mine);
-    else if (theirs && isSame(mine, theirs)) current.set(mine.recordId, mine);
-    else if (!theirs || winnerOf(mine, theirs) === mine) {
+    else if (theirs && isSame(mine, theirs)) {
+      // The file takes this device's copy, so that a merge with the same file need compare nothing.
+      if (mine !== theirs) merged.set(mine.recordId, withoutQueue(mine));
+      current.set(mine.recordId, mine);
+    } else if (!theirs || winnerOf(mine, theirs) === mine) {
       merged.set(mine.recordId, withoutQueue(mine));
       current.set(mine.recordId, mine);
       isChanged = true;
@@ -91,8 +98,8 @@ export function mergeWithFile({ local, file, seen, writer, now }) {
     } else records.push(record);
   }
 
-  const saved = isChanged
+  const next = isChanged
     ? { ...file, version: FORMAT_VERSION, writes: nextWrites(writes, seen, writer), prunedThrough, records }
-    : null;
-  return { file: saved, incoming, forgotten, seen: saved?.writes ?? writes };
+    : { ...file, records };
+  return { file: next, isChanged, incoming, forgotten, seen: next.writes ?? writes };
 }

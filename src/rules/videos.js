@@ -1,4 +1,3 @@
-import uniqBy from 'lodash/uniqBy';
 import { FEED_ENTRIES, OTHER_VIDEOS_KEPT, SHORT_MAX_SEC, VIDEOS_A_PAGE } from '../config/limits';
 import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
 import { isNumber, isText, matching, optional, shape } from '../utils/shape';
@@ -63,6 +62,12 @@ export const noteOf = (video, at) => ({
 export const newestFirst = (a, b) =>
   b.publishedAt - a.publishedAt || compareText(a.id, b.id) || compareText(a.channelId, b.channelId);
 
+// lodash's uniqBy compares every pair in a list under 200 long, which most channels are.
+export function oneOfEachId(videos) {
+  const ids = new Set();
+  return videos.filter(({ id }) => ids.size < ids.add(id).size);
+}
+
 const isSameVideo = (a, b) => Object.keys(a).every((key) => a[key] === b[key]);
 
 // A feed holds only the latest entries, so they are merged by id. Gives the videos that are new or changed.
@@ -72,7 +77,7 @@ export function changesFromFeed(known, entries, channelId) {
   let page = known.reduce((last, video) => Math.max(last, video.page), 0);
   let room = VIDEOS_A_PAGE - known.filter((video) => video.page === page).length;
   const changes = [];
-  for (const entry of uniqBy(entries, 'id')) {
+  for (const entry of oneOfEachId(entries)) {
     const before = byId.get(entry.id);
     if (!before && room-- <= 0) {
       page++;

@@ -36,11 +36,9 @@ export function createMarkStore({ services, records, profiles, overlay }) {
         watchedAt: recordOf('watched', profileId, video)?.at ?? undefined,
         positionSec: watched ? recordOf('position', profileId, video)?.sec : undefined,
       }));
-      records.commit(
-        changing.flatMap((video) =>
-          editsFor(profileId, video, { watched, positionSec: watched ? 0 : undefined }),
-        ),
-      );
+      const watchedAt = services.clock.now();
+      const valuesAt = (index) => ({ watched, watchedAt, positionSec: before[index].positionSec && 0 });
+      records.commit(changing.flatMap((video, index) => editsFor(profileId, video, valuesAt(index))));
       overlay.toast({
         key: watched ? 'toast.watched' : 'toast.unwatched',
         values: { count: changing.length },

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { PATCH_MAX } from '../config/limits';
+import { joinLists } from '../rules/liveList';
 import { isExpiredTombstone, winnerOf, withoutQueue } from '../rules/merge';
 import {
   addressOf,
@@ -26,28 +27,38 @@ export function createRecordStore({ services, vault }) {
   const tables = new Map(RECORD_KINDS.map((kind) => [kind, new Map()]));
 
   const mapIn = (parent, key) => parent.get(key) ?? parent.set(key, new Map()).get(key);
-  const versionAt = (address) => shards.get(shardOf(address))?.get(recordIdOf(address));
+  // Where a record is kept, worked out once for each edit.
+  const slotOf = (address, recordId = recordIdOf(address)) => ({
+    kind: address.kind,
+    profileId: address.profileId,
+    subject: address.subject,
+    recordId,
+    key: shardOf(address),
+  });
+  const slotFor = ({ recordId }) => slotOf(addressOf(recordId), recordId);
+  const versionAt = (slot) => shards.get(slot.key)?.get(slot.recordId);
 
-  function put(address, record) {
-    const shard = mapIn(shards, shardOf(address));
-    if (record) shard.set(record.recordId, record);
-    else shard.delete(recordIdOf(address));
-    const table = mapIn(tables.get(address.kind), address.profileId);
-    if (record && !record.deleted) table.set(address.subject, record);
-    else table.delete(address.subject);
+  function put(slot, record) {
+    const shard = mapIn(shards, slot.key);
+    if (record) shard.set(slot.recordId, record);
+    else shard.delete(slot.recordId);
+    const table = mapIn(tables.get(slot.kind), slot.profileId);
+    if (record && !record.deleted) table.set(slot.subject, record);
+    else table.delete(slot.subject);
+    return slot;
   }
 
-  function save(addresses) {
-    for (const key of new Set(addresses.map(shardOf))) {
+  function save(slots) {
+    for (const key of new Set(slots.map((slot) => slot.key))) {
       vault.write(key, () => (shards.get(key).size ? [...shards.get(key).values()] : undefined));
     }
   }
 
-  // Without `addresses`, anything may have changed.
-  function announce(addresses, extra) {
+  // Without `slots`, anything may have changed.
+  function announce(slots, extra) {
     const state = store.getState();
-    const kinds = addresses ? [...new Set(addresses.map(({ kind }) => kind))] : RECORD_KINDS;
-    for (const kind of kinds) lastChanges[kind] = addresses?.length <= PATCH_MAX ? addresses : null;
+    const kinds = slots ? [...new Set(slots.map(({ kind }) => kind))] : RECORD_KINDS;
+    for (const kind of kinds) lastChanges[kind] = slots?.length <= PATCH_MAX ? slots : null;
     store.setState({ ...Object.fromEntries(kinds.map((kind) => [kind, state[kind] + 1])), ...extra });
   }
 
@@ -55,16 +66,14 @@ export function createRecordStore({ services, vault }) {
   function changedSince(kind, revision) {
     const age = store.getState()[kind] - revision;
     if (age === 0) return [];
-    const addresses = age === 1 && lastChanges[kind];
-    return addresses ? addresses.filter((each) => each.kind === kind).map(({ subject }) => subject) : null;
+    const slots = age === 1 && lastChanges[kind];
+    return slots ? slots.filter((each) => each.kind === kind).map(({ subject }) => subject) : null;
   }
 
   function takeIfNewer(record) {
-    const address = addressOf(record.recordId);
-    const mine = versionAt(address);
-    if (mine && winnerOf(mine, record) === mine) return null;
-    put(address, record);
-    return address;
+    const slot = slotFor(record);
+    const mine = versionAt(slot);
+    return mine && winnerOf(mine, record) === mine ? null : put(slot, record);
   }
 
   function all() {
@@ -76,10 +85,8 @@ export function createRecordStore({ services, vault }) {
   // Replaces those of `records` that have not been edited since they were read.
   function replaceUnedited(records, replacementOf) {
     return records.flatMap((record) => {
-      const address = addressOf(record.recordId);
-      if (versionAt(address) !== record) return [];
-      put(address, replacementOf(record));
-      return [address];
+      const slot = slotFor(record);
+      return versionAt(slot) === record ? [put(slot, replacementOf(record))] : [];
     });
   }
 
@@ -98,7 +105,7 @@ export function createRecordStore({ services, vault }) {
       const values = await vault.read(vault.keysUnder('records/'), listOf(isValidRecord));
       const expired = [];
       const now = services.clock.now();
-      for (const record of values.flatMap((records) => records ?? []).filter(isKnownRecord)) {
+      for (const record of joinLists(values.filter(Boolean)).filter(isKnownRecord)) {
         takeIfNewer(record);
         // A deletion that the sync file has yet to hear of is kept, however old.
         if (isExpiredTombstone(record, now) && record.queued !== 'edit') expired.push(record);
@@ -110,12 +117,13 @@ export function createRecordStore({ services, vault }) {
     // Each edit is { kind, profileId, subject, fields }. Null fields delete the record.
     commit(edits) {
       const now = services.clock.now();
-      const changes = edits.filter((edit) => {
-        const previous = versionAt(edit);
-        if (!edit.fields && (!previous || previous.deleted)) return false;
-        put(edit, revise(previous, edit, now));
-        return true;
-      });
+      const changes = [];
+      for (const edit of edits) {
+        const slot = slotOf(edit);
+        const previous = versionAt(slot);
+        if (edit.fields || (previous && !previous.deleted))
+          changes.push(put(slot, revise(previous, edit, now)));
+      }
       if (!changes.length) return;
       save(changes);
       announce(changes, { edits: store.getState().edits + 1 });

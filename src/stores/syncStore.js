@@ -23,6 +23,8 @@ export function createSyncStore({ services, vault, records, presence, pass, refr
   const store = createStore(() => ({ isPending: false, cause: null, unreadableRuns: 0 }));
   const link = createDeviceValue(vault, 'sync', OFF, isLink);
   let queue = Promise.resolve();
+  // The file is mostly as this device left it, and then need not be parsed again.
+  let last = null;
   let timer = null;
   let isStopped = false;
 
@@ -38,7 +40,7 @@ export function createSyncStore({ services, vault, records, presence, pass, refr
     if (text?.length > SYNC_MAX_BYTES) throw new Problem('syncTooLarge');
     let file = null;
     try {
-      if (text !== null) file = parseSyncFile(text);
+      if (text !== null) file = text === last?.text ? last.file : parseSyncFile(text);
     } catch (error) {
       if (!setsAside || error.code !== 'syncUnreadable') throw error;
       await write(folder, SYNC_FILE_NAME.replace('.json', `-unreadable-${services.clock.now()}.json`), text);
@@ -46,7 +48,8 @@ export function createSyncStore({ services, vault, records, presence, pass, refr
     const sent = records.all();
     const merged = mergeWithFile({ local: sent, file, seen, writer, now: services.clock.now() });
     if (!isOn()) return;
-    if (merged.file) await write(folder, SYNC_FILE_NAME, JSON.stringify(merged.file));
+    last = { file: merged.file, text: merged.isChanged ? JSON.stringify(merged.file) : text };
+    if (merged.isChanged) await write(folder, SYNC_FILE_NAME, last.text);
     // What was seen is stored before any record stops being queued, or a kill could make one look deleted.
     if (!(await link.set({ seen: merged.seen, syncedAt: services.clock.now() })))
       throw new Problem('unsaved');
@@ -113,6 +116,7 @@ export function createSyncStore({ services, vault, records, presence, pass, refr
       }),
     ),
     turnOff: pass.guarded(() => {
+      last = null;
       link.set({ folder: null });
       store.setState({ isPending: false, cause: null, unreadableRuns: 0 });
     }),

@@ -1,11 +1,17 @@
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
-import uniqBy from 'lodash/uniqBy';
 import { createStore } from 'zustand/vanilla';
 import { PUBLISH_EVERY_MS, VIDEO_PAGES_A_READ } from '../config/limits';
 import { isSamePlace, joinLists, patch } from '../rules/liveList';
 import { createVideoIndex } from '../rules/videoIndex';
-import { changesFromFeed, isStoredVideo, makeVideo, newestFirst, storedForm } from '../rules/videos';
+import {
+  changesFromFeed,
+  isStoredVideo,
+  makeVideo,
+  newestFirst,
+  oneOfEachId,
+  storedForm,
+} from '../rules/videos';
 import { listOf } from '../utils/shape';
 
 const NONE = [];
@@ -82,7 +88,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
       });
     }
     // An unreadable page that has become readable again holds videos that were fetched anew meanwhile.
-    byChannel.forEach((videos, channelId) => byChannel.set(channelId, uniqBy(videos, 'id')));
+    byChannel.forEach((videos, channelId) => byChannel.set(channelId, oneOfEachId(videos)));
     store.setState({ ...listed(joinLists([...byChannel.values()])), isLoaded: true });
     await descriptions.load();
   }
