@@ -21,8 +21,9 @@ export async function show(phone) {
 }
 
 export const has = (id) => screen.queryAllByTestId(id).length > 0;
-export const press = (id) => doing(() => fireEvent.press(screen.getByTestId(id)));
-export const pressText = (text) => doing(() => fireEvent.press(screen.getByText(text)));
+// A handler may wait for the next thing that a test does, so its promise is not awaited.
+export const press = (id) => doing(() => void fireEvent.press(screen.getByTestId(id)));
+export const pressText = (text) => doing(() => void fireEvent.press(screen.getByText(text)));
 export const rowIds = () =>
   screen
     .queryAllByTestId(/^video-/)

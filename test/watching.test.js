@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { makeChannel } from '../dev/standIn/channels';
@@ -145,6 +145,18 @@ test('a screen reader’s actions and a swipe do what the menu does', async () =
   await press('menu-slowloaf001');
   await pressText('Mark this and older as watched');
   expect(rowIds()).toEqual(['slowloaf000']);
+});
+
+test('a pull refreshes, and spins until the round is over', async () => {
+  const phone = await show(await phoneFollowing('slowloaf', 'benchnotes'));
+  const control = () => screen.UNSAFE_getByType(RefreshControl).props;
+  phone.standIn.channel('benchnotes').feed = 'hang';
+  phone.standIn.channel('slowloaf').videos.unshift({ id: 'fresh______', title: 'Fresh', publishedAt: NOW });
+  await doing(control().onRefresh);
+  await doing(() => phone.clock.advance(1000));
+  expect([control().refreshing, has('video-fresh______')]).toEqual([true, true]);
+  await doing(() => phone.clock.advance(15000));
+  expect(control().refreshing).toBe(false);
 });
 
 test('with 15,000 videos few rows are drawn, and a mark or a position redraws few and writes little', async () => {

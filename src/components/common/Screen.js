@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,22 +39,29 @@ export function HeaderBar({ children }) {
   );
 }
 
+// The second tap of a double tap would otherwise go on to leave the tab.
+function BackButton({ onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      testID="back"
+      icon="chevron-back"
+      label={t('common.back')}
+      onPress={() => navigation.isFocused() && onPress()}
+      style={styles.back}
+    />
+  );
+}
+
 // A header over content that scrolls clear of the keyboard. A screen that brings its own list is `isBare`.
 export function Screen({ title, onBack, actions, isBare, testID, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
       <HeaderBar>
-        {onBack && (
-          <IconButton
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={onBack}
-            style={styles.back}
-            testID="back"
-          />
-        )}
+        {onBack && <BackButton onPress={onBack} />}
         <Txt kind="heading" role="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Txt>
