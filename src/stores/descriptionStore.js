@@ -40,7 +40,7 @@ export function createDescriptionStore({ vault }) {
   // and gives its page. No text removes it.
   async function open(videos) {
     const numbers = new Set(videos.map((video) => video.descriptionPage));
-    const read = await readPages([...numbers].filter((number) => number && number !== last.number));
+    const read = await readPages([...numbers].filter((number) => number && number < last.number));
     const pages = new Map([...read, last].map((page) => [page.number, page]));
     return (video, text = '') => {
       if (!text && !video.descriptionPage) return 0;
@@ -57,6 +57,10 @@ export function createDescriptionStore({ vault }) {
       const numbers = vault.keysUnder(PREFIX).map((key) => Number(key.slice(PREFIX.length)) || 0);
       [last] = await readPages([numbers.reduce((a, b) => Math.max(a, b), 1)]);
     },
+    // Whether the app was closed with this video saved and its description not, as when storage is full.
+    isLost: (video) =>
+      video.descriptionPage >= last.number &&
+      !(video.descriptionPage === last.number && last.texts[nameOf(video)]),
     of: async (video) =>
       (video.descriptionPage && (await readPages([video.descriptionPage]))[0].texts[nameOf(video)]) || '',
     // For each page, its [video id, text] pairs.

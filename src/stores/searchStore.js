@@ -54,24 +54,21 @@ export function createSearchStore({ services, descriptions, records, videos, lib
     const needle = needleOf(query);
     scanned = views.all();
     const { ids, steps } = openFinder().find(needle, pagesOf(scanned));
+    // When the same phrase is looked for again, its matches stay until the answer is whole.
+    const before = store.getState();
+    const earlier = before.needle === needle && !before.isGlance ? before.described : [];
     let shownAt;
     function show(isScanning) {
-      const { described } = store.getState();
-      const isSame = shownAt !== undefined && described.size === ids.length;
-      store.setState({
-        query,
-        needle,
-        isScanning,
-        isGlance: false,
-        described: isSame ? described : new Set(ids),
-      });
+      const described = new Set(isScanning ? [...earlier, ...ids] : ids);
+      store.setState({ query, needle, described, isScanning, isGlance: false });
       shownAt = services.clock.steadyNow();
     }
     show(Boolean(needle) && steps.length > 0);
     for (const step of steps) {
-      ids.push(...(await step()));
+      const more = await step();
       if (scanning !== scans) return;
-      if (needle && services.clock.steadyNow() - shownAt >= SEARCH_PAUSE_MS) show(true);
+      ids.push(...more);
+      if (more.length && services.clock.steadyNow() - shownAt >= SEARCH_PAUSE_MS) show(true);
     }
     if (store.getState().isScanning) show(false);
   }

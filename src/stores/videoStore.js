@@ -77,6 +77,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
   }
 
   async function load() {
+    await descriptions.load();
     for (const keys of chunk(vault.keysUnder('videos/'), VIDEO_PAGES_A_READ)) {
       const pages = await vault.read(keys, listOf(isStoredVideo));
       keys.forEach((key, index) => {
@@ -84,13 +85,14 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
         // A channel's videos share one string, which makes every lookup by channel cheaper.
         const channelId = ofChannel(name)[0]?.channelId ?? name;
         const videos = (pages[index] ?? NONE).map((fields) => makeVideo(fields, channelId, Number(page)));
+        // With no fingerprint, the next refresh reads the entry again.
+        for (const video of videos) if (descriptions.isLost(video)) video.fingerprint = 0;
         byChannel.set(channelId, ofChannel(channelId).concat(videos));
       });
     }
     // An unreadable page that has become readable again holds videos that were fetched anew meanwhile.
     byChannel.forEach((videos, channelId) => byChannel.set(channelId, oneOfEachId(videos)));
     store.setState({ ...listed(joinLists([...byChannel.values()])), isLoaded: true });
-    await descriptions.load();
   }
 
   return {

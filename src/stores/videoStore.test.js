@@ -120,3 +120,28 @@ test.each(['newest', 'oldest'])(
     expect([feed.items().length, search.store.getState().isScanning]).toEqual([12, false]);
   },
 );
+
+test('descriptions that storage had no room for are fetched again after a restart', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  const { setMany } = phone.disk;
+  phone.disk.setMany = (entries) =>
+    entries[0][0].includes('/descriptions/') ? Promise.reject(new Error('Full')) : setMany(entries);
+  await upload(phone, 'slowloaf', range(0, 41));
+  await phone.follow('benchnotes');
+  phone.disk.setMany = setMany;
+  await phone.restart();
+  const ids = phone.standIn.channel('benchnotes').videos.map(({ id }) => id);
+  expect(await Promise.all(ids.map((id) => descriptionOf(phone, id)))).toEqual(
+    ids.map((id) => phone.standIn.video(id).description),
+  );
+});
+
+test('an upload during a search takes no match off the list, even for a moment', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  await upload(phone, 'slowloaf', [1]);
+  await found(phone, 'words');
+  const counts = new Set();
+  phone.app.changes.subscribe(() => counts.add(phone.app.feed.items().length));
+  await upload(phone, 'slowloaf', [2]);
+  expect([...counts]).toEqual([1, 2]);
+});

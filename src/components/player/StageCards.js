@@ -13,9 +13,9 @@ const useStyles = makeStyles((colors) => ({
   cover: { backgroundColor: colors.video },
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 10 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  next: { width: '100%', maxWidth: 360, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  next: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
   picture: { width: 104 },
-  words: { flex: 1 },
+  words: { flexShrink: 1, maxWidth: 240 },
 }));
 
 function Card({ testID, children }) {
