@@ -81,7 +81,7 @@ export function Row({
         ) : null}
       </View>
       {value !== undefined && (
-        <Txt kind="note" tone="secondary" style={styles.value}>
+        <Txt kind="note" tone="secondary" maxFontSizeMultiplier={1.6} style={styles.value}>
           {value}
         </Txt>
       )}

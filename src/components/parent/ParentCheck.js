@@ -90,7 +90,7 @@ export function ParentCheck({ isForPinChange = false }) {
     ),
     sum: () => (
       <>
-        <Txt kind="display" testID="parent-question" isCentered>
+        <Txt kind="display" testID="parent-question" isCentered maxFontSizeMultiplier={1.4}>
           {sum ? t('check.sum', sum) : ''}
         </Txt>
         <TypedAnswer
