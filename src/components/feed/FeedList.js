@@ -110,7 +110,8 @@ export function FeedList({ width }) {
       contentContainerStyle={styles.content}
       ListEmptyComponent={FeedEmpty}
       onLoad={() => {
-        app.noteDrawn();
+        // The list calls this just before its frame is painted.
+        app.services.clock.after(0, app.noteDrawn);
         keepPlace();
       }}
       onScroll={onScroll}
