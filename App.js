@@ -22,7 +22,7 @@ export default function App() {
   // Retry reads everything again from storage, but never at the cost of an edit that is not there yet.
   async function relaunch() {
     const app = running;
-    const mayGo = app.vault.store.getState().isTakenOver || (await app.vault.isSaved());
+    const mayGo = app.storage.store.getState().isTakenOver || (await app.storage.isSaved());
     if (!mayGo || app !== running) return;
     app.stop();
     running = launch();

@@ -45,6 +45,13 @@ const iteratorHelpers = {
   message: `${HERMES} Spread the iterator first.`,
 };
 
+// A browser and Jest let this pass, and a phone does not.
+const NOT_TEXT = 'JSXElement:not([openingElement.name.name=/^(Txt|Text)$/])';
+const looseText = {
+  selector: `${NOT_TEXT} > JSXText[value=/\\S/], ${NOT_TEXT} > JSXExpressionContainer > Literal`,
+  message: 'React Native draws text only inside a Txt.',
+};
+
 const TESTS = ['**/*.test.js', 'test/**'];
 
 module.exports = [
@@ -58,7 +65,7 @@ module.exports = [
       'no-console': 'error',
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-properties': ['error', ...hermesProperties],
-      'no-restricted-syntax': ['error', iteratorHelpers],
+      'no-restricted-syntax': ['error', iteratorHelpers, looseText],
     },
   },
   {

@@ -12,6 +12,8 @@ export function createFakeClock(wall) {
   const clock = {
     wall,
     now: () => clock.wall,
+    zone: 0,
+    zoneOffsetMs: () => clock.zone,
     steadyNow: () => steady,
     after(ms, action) {
       const timer = { at: steady + ms, action };

@@ -11,6 +11,7 @@ export function createFakeKeyValue() {
     bytesWritten: 0,
   };
   let used = 0;
+  let batch = null;
 
   function write(key, value) {
     if (disk.writesLeft-- <= 0) throw new Error('Killed');
@@ -30,7 +31,16 @@ export function createFakeKeyValue() {
 
   return Object.assign(disk, {
     keys: async () => [...disk.values.keys()],
-    getMany: async (keys) => keys.map(read),
+    get: async (key) => read(key),
+    // Every call of one tick is sent as one, and they fail together.
+    async getMany(keys) {
+      const together = (batch ??= []);
+      together.push(...keys);
+      await null;
+      batch = null;
+      together.forEach(read);
+      return keys.map(read);
+    },
     setMany: async (entries) => entries.forEach(([key, value]) => write(key, value)),
     removeMany: async (keys) => keys.forEach((key) => write(key, undefined)),
     claim: () => () => {},

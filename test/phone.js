@@ -6,25 +6,12 @@ import { createSandboxBilling } from '../src/services/sandboxBilling';
 import { createApp } from '../src/stores/createApp';
 import { Problem } from '../src/utils/problem';
 import { createFakeClock, settle } from './fakeClock';
+import { createCloud, createSyncServices } from './fakeCloud';
 import { createFakeKeyValue } from './fakeKeyValue';
 
 export const NOW = Date.UTC(2027, 0, 15, 12);
 export { settle };
 export const idsOf = (videos) => videos.map(({ id }) => id);
-
-export function createCloud() {
-  const cloud = {
-    files: new Map(),
-    isDown: false,
-    kind: 'folder',
-    choose: async () => 'folder',
-    read: async (folder, name) =>
-      cloud.isDown ? Promise.reject(new Error('Down')) : (cloud.files.get(name) ?? null),
-    write: async (folder, name, text) =>
-      cloud.isDown ? Promise.reject(new Error('Down')) : cloud.files.set(name, text),
-  };
-  return cloud;
-}
 
 function createSignal(value) {
   const listeners = new Set();
@@ -51,6 +38,8 @@ export function createPhone({
   cloud = createCloud(),
 } = {}) {
   const clock = createFakeClock(NOW);
+  // YouTube's clock keeps up with the phone's, unless a test gives the phone's a `skew`.
+  standIn.now = () => clock.wall - phone.skew;
   const [online, foreground, pip] = [createSignal(true), createSignal(true), createSignal(false)];
   const [secrets, purchases] = [new Map(), new Map()];
   const calls = [];
@@ -68,9 +57,9 @@ export function createPhone({
       const cancel = clock.after(15000, () => reject(new Problem('unreachable')));
       standIn
         .answer(url.slice(PLATFORM_ORIGIN.length), { base: PLATFORM_ORIGIN })
-        .then(({ status = 200, body }) => {
+        .then(({ status = 200, body, date }) => {
           cancel();
-          resolve({ status, text: body, url });
+          resolve({ status, text: body, url, date });
         });
     }).finally(() => phone.inFlight--);
   }
@@ -79,7 +68,7 @@ export function createPhone({
     clock,
     keyValue: createFakeKeyValue(),
     network: online,
-    syncFolder: cloud,
+    ...createSyncServices(cloud, name),
     platform: createPlatformService({
       getText,
       endpoints: { base: PLATFORM_ORIGIN, playerOrigin: 'https://app.test' },
@@ -99,6 +88,7 @@ export function createPhone({
       randomBelow: (limit) => createHash('sha256').update(`${++counter}`).digest().readUInt32BE() % limit,
       hash: async (text) => createHash('sha256').update(text).digest('hex'),
     },
+    errors: { print: (error) => phone.errors.push(error), watchUncaught: () => () => {} },
     files: { pick: async () => null, share: noting('shareFile', Promise.resolve()) },
     device: {
       watchForeground: foreground.watch,
@@ -115,6 +105,8 @@ export function createPhone({
       watchPip: pip.watch,
       enterPip: noting('enterPip'),
       openCastSettings: noting('openCastSettings', Promise.resolve()),
+      setAppearance: noting('setAppearance'),
+      holdAutoPip: holding('autoPip'),
       holdAwake: holding('awake'),
       holdLandscape: holding('landscape'),
       holdBackgroundAudio: holding('audio'),
@@ -123,16 +115,16 @@ export function createPhone({
 
   const phone = {
     ...{ services, standIn, cloud, clock, online, foreground, pip, secrets, purchases, calls },
-    ...{ disk: services.keyValue, inFlight: 0, mostAtOnce: 0, clipboard: '' },
+    ...{ disk: services.keyValue, inFlight: 0, mostAtOnce: 0, clipboard: '', errors: [], skew: 0 },
     // The process before is killed: it gets no chance to save.
-    async launch() {
-      phone.app?.vault.close();
+    async launch({ isDrawn = true } = {}) {
+      phone.app?.storage.stop();
       phone.app?.stop();
       clock.dropTimers();
       phone.disk.writesLeft = Infinity;
       phone.app = createApp(services, { firstProfileName: 'Me' });
       phone.app.start();
-      phone.app.noteDrawn();
+      if (isDrawn) phone.app.noteDrawn();
       await settle();
       return phone.app;
     },
@@ -145,15 +137,25 @@ export function createPhone({
       return outcome;
     },
     video: (id) => phone.app.videos.store.getState().sorted.find((video) => video.id === id),
+    // The reason that the active profile is blocked, or else whose it is.
+    role: () => phone.app.access.blockReason() ?? (phone.app.profiles.isChild() ? 'kid' : 'adult'),
     unwatched: () => idsOf(phone.app.views.unwatched()),
     buy: (id = 'lifetime') => phone.app.premium.buy(id, async () => 'success'),
     // Enters Settings by the sum, or by the PIN if one is given.
     async pass(pin) {
-      const { pass, lock } = phone.app;
-      phone.leave = pass.enter('settings');
-      lock.newSum();
-      const { a, b } = lock.store.getState().sum;
-      return pin ? lock.answerPin(pin) : lock.answerSum(String(a + b));
+      const { parentSession, parentCheck } = phone.app;
+      phone.leave = parentSession.enter('settings');
+      parentCheck.newSum();
+      const { a, b } = parentCheck.store.getState().sum;
+      return pin ? parentCheck.answerPin(pin) : parentCheck.answerSum(String(a + b));
+    },
+    // Gives its recovery code.
+    async setPin(pin) {
+      const { parentCheck } = phone.app;
+      await parentCheck.savePin(pin);
+      const code = await parentCheck.readRecoveryCode();
+      await parentCheck.keepRecoveryCode();
+      return code;
     },
     addProfile(profileName, isKid) {
       phone.app.family.save({ name: profileName, isKid, avatarColor: 'fern' });
@@ -166,7 +168,7 @@ export function createPhone({
       await phone.pass();
       const kidId = phone.addProfile('Ada', true);
       await phone.follow('tidepoolclub', kidId);
-      if (pin) await phone.app.lock.savePin(pin, 'ABCD-EFGH-JKMN');
+      if (pin) phone.recoveryCode = await phone.setPin(pin);
       await phone.app.family.switchTo(kidId);
       phone.leave();
       await settle();
@@ -182,7 +184,7 @@ export function createPhone({
     // What the player page would post.
     message: (fields) =>
       JSON.stringify({
-        opening: phone.app.player.store.getState().opening.id,
+        playSession: phone.app.player.store.getState().playSession.id,
         type: 'sample',
         state: 1,
         ...fields,

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../src/i18n';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '../src/navigation/Root';
 import { settle } from './phone';
 
@@ -21,9 +21,13 @@ export async function show(phone) {
 }
 
 export const has = (id) => screen.queryAllByTestId(id).length > 0;
+let touchTime = 0;
+// A tap, `afterMs` after the one before.
+export const tap = (element, afterMs = 1000) =>
+  void fireEvent.press(element, { nativeEvent: { timestamp: (touchTime += afterMs) } });
 // A handler may wait for the next thing that a test does, so its promise is not awaited.
-export const press = (id) => doing(() => void fireEvent.press(screen.getByTestId(id)));
-export const pressText = (text) => doing(() => void fireEvent.press(screen.getByText(text)));
+export const press = (id, afterMs) => doing(() => tap(screen.getByTestId(id), afterMs));
+export const pressText = (text) => doing(() => tap(screen.getByText(text)));
 export const rowIds = () =>
   screen
     .queryAllByTestId(/^video-/)
@@ -46,7 +50,7 @@ export const embed = () => screen.getByTestId('embed', { includeHiddenElements: 
 export const pageConfig = () => JSON.parse(embed().source.html.match(/const config = (.*);/)[1]);
 export function post(fields) {
   const data = JSON.stringify({
-    opening: pageConfig().opening,
+    playSession: pageConfig().playSession,
     type: 'sample',
     state: 1,
     duration: 900,

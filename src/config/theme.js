@@ -6,9 +6,13 @@ const OVER_VIDEO = {
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 
+// The pictures that a child sees are the same by day and by night.
+const DRAWN = { night: '#2B2F55', nightHill: '#4A5584', moon: '#FFE2A8' };
+
 const SCHEMES = {
   light: {
     background: '#F0F0F0',
+    childBackground: '#FBF2E4',
     surface: '#FFFFFF',
     border: '#E7E7E7',
     outline: '#8A8A8A',
@@ -20,6 +24,7 @@ const SCHEMES = {
   },
   dark: {
     background: '#000000',
+    childBackground: '#17130F',
     surface: '#1C1C1E',
     border: '#38383A',
     outline: '#8E8E93',
@@ -41,12 +46,30 @@ export const ACCENTS = {
 };
 export const ACCENT_NAMES = Object.keys(ACCENTS);
 
+// The pictures that a profile can have, by their names in the icon font. The first is an adult's by default.
+export const AVATAR_ICONS = [
+  'person',
+  'paw',
+  'fish',
+  'rocket',
+  'flower',
+  'star',
+  'football',
+  'boat',
+  'planet',
+  'leaf',
+  'bug',
+  'musical-notes',
+];
+
 export function paletteFor(scheme, accentName) {
   const accent = ACCENTS[accentName][scheme];
-  return { ...OVER_VIDEO, ...SCHEMES[scheme], scheme, accent, tint: `${accent}1F` };
+  return { ...OVER_VIDEO, ...DRAWN, ...SCHEMES[scheme], scheme, accent, tint: `${accent}1F` };
 }
 
 export const GUTTER = 16;
 export const TARGET = 44;
+export const CHILD_TARGET = 64;
 export const READING_WIDTH = 640;
 export const SPLIT_MIN_WIDTH = 700;
+export const SHORT_WINDOW_HEIGHT = 500;

@@ -1,178 +1,145 @@
 import { createStore } from 'zustand/vanilla';
-import { MINUTE_MS, REFRESH_EVERY_MS, SECOND_MS } from '../config/limits';
-import { asProblem } from '../utils/problem';
-import { createChannelInfoStore } from './channelInfoStore';
-import { createChannelStore } from './channelStore';
-import { createDescriptionStore } from './descriptionStore';
-import { createFamilyStore } from './familyStore';
-import { createFeedStore } from './feedStore';
-import { createFirstScreenStore } from './firstScreenStore';
-import { createLibraryStore } from './libraryStore';
-import { createLockSettings } from './lockSettings';
-import { createLockStore } from './lockStore';
-import { createLookupStore } from './lookupStore';
-import { createMarkStore } from './markStore';
-import { createOverlayStore } from './overlayStore';
-import { createPassStore, REFUSED } from './passStore';
-import { createPlayerStore } from './playerStore';
-import { createPremiumStore } from './premiumStore';
-import { createPresenceStore } from './presenceStore';
-import { createProfileStore } from './profileStore';
-import { createRecordStore } from './recordStore';
-import { createRefreshStore } from './refreshStore';
-import { createSearchStore } from './searchStore';
-import { createSyncStore } from './syncStore';
-import { createTransferStore } from './transferStore';
-import { createVault } from './vault';
-import { createVideoStore } from './videoStore';
-import { createViewStore } from './viewStore';
+import { createAppearanceStore } from './app/appearanceStore';
+import { createAppStatusStore } from './app/appStatusStore';
+import { createLaunch } from './app/launch';
+import { createLogStore } from './app/logStore';
+import { createLongWork } from './app/longWork';
+import { createOverlayStore } from './app/overlayStore';
+import { createTapGuard } from './app/tapGuard';
+import { createChannelActions } from './channels/channelActions';
+import { createChannelInfoStore } from './channels/channelInfoStore';
+import { createLibrary } from './channels/library';
+import { createLookupStore } from './channels/lookupStore';
+import { createOlderVideosStore } from './channels/olderVideosStore';
+import { createTransferStore } from './channels/transferStore';
+import { createAccess } from './family/access';
+import { createActivity } from './family/activity';
+import { createFamilyActions } from './family/familyActions';
+import { createMutedWordActions } from './family/mutedWordActions';
+import { createParentCheckStore } from './family/parentCheckStore';
+import { createParentLockStore } from './family/parentLockStore';
+import { createParentSessionStore } from './family/parentSessionStore';
+import { createPinOfferStore } from './family/pinOfferStore';
+import { createPremiumStore } from './family/premiumStore';
+import { createProfileStore } from './family/profileStore';
+import { createScreenTimeStore } from './family/screenTimeStore';
+import { createBulkActions } from './feed/bulkActions';
+import { createDoubts } from './feed/doubts';
+import { createFeedStore } from './feed/feedStore';
+import { createFirstScreen } from './feed/firstScreen';
+import { createMarkActions } from './feed/markActions';
+import { createSearchStore } from './feed/searchStore';
+import { createViews } from './feed/views';
+import { createPlayerStore } from './player/playerStore';
+import { createUpNext } from './player/upNext';
+import { createGapFiller } from './refresh/gapFiller';
+import { createIntake } from './refresh/intake';
+import { createPaceStore } from './refresh/paceStore';
+import { createRefreshStore } from './refresh/refreshStore';
+import { createRowDetailsStore } from './refresh/rowDetailsStore';
+import { createServerClockStore } from './refresh/serverClockStore';
+import { keepOnDevice } from './storage/deviceStore';
+import { createRecordStore } from './storage/recordStore';
+import { createRepairActions } from './storage/repairActions';
+import { createStorageStore } from './storage/storageStore';
+import { createBackupStore } from './sync/backupStore';
+import { createRecordIntake } from './sync/recordIntake';
+import { createSyncStore } from './sync/syncStore';
+import { createSystemCopyStore } from './sync/systemCopyStore';
+import { createDescriptionStore } from './videos/descriptionStore';
+import { createLengthStore } from './videos/lengthStore';
+import { createVideoStore } from './videos/videoStore';
 
-// In order: each is given those before it.
-const STORES = {
-  vault: createVault,
-  presence: createPresenceStore,
+// The one list of the app's parts, in the order that they are made. Each is given those before it, and may have:
+//   load       reads what the first screen needs
+//   afterLoad  runs, in this order, once everything has loaded
+//   start      begins its background work, once the whole library has been read
+//   stop       ends that work
+const PARTS = {
+  log: createLogStore,
+  storage: createStorageStore,
+  appStatus: createAppStatusStore,
+  longWork: createLongWork,
   overlay: createOverlayStore,
+  taps: createTapGuard,
+  serverClock: createServerClockStore,
+  pace: createPaceStore,
   records: createRecordStore,
-  lockSettings: createLockSettings,
-  pass: createPassStore,
-  premium: createPremiumStore,
+  parentLock: createParentLockStore,
   profiles: createProfileStore,
-  lock: createLockStore,
+  parentSession: createParentSessionStore,
+  parentCheck: createParentCheckStore,
+  appearance: createAppearanceStore,
+  repair: createRepairActions,
+  premium: createPremiumStore,
+  screenTime: createScreenTimeStore,
+  access: createAccess,
   channelInfo: createChannelInfoStore,
   descriptions: createDescriptionStore,
   videos: createVideoStore,
-  library: createLibraryStore,
-  channels: createChannelStore,
-  family: createFamilyStore,
-  marks: createMarkStore,
+  library: createLibrary,
+  channels: createChannelActions,
+  family: createFamilyActions,
+  mutedWords: createMutedWordActions,
+  activity: createActivity,
+  marks: createMarkActions,
+  lengths: createLengthStore,
+  intake: createIntake,
+  gaps: createGapFiller,
   refresh: createRefreshStore,
-  views: createViewStore,
+  rowDetails: createRowDetailsStore,
+  olderVideos: createOlderVideosStore,
+  views: createViews,
+  doubts: createDoubts,
   search: createSearchStore,
   feed: createFeedStore,
-  firstScreen: createFirstScreenStore,
+  bulk: createBulkActions,
+  firstScreen: createFirstScreen,
   lookup: createLookupStore,
   transfer: createTransferStore,
+  recordIntake: createRecordIntake,
   sync: createSyncStore,
+  backup: createBackupStore,
+  systemCopy: createSystemCopyStore,
+  pinOffer: createPinOfferStore,
+  upNext: createUpNext,
   player: createPlayerStore,
 };
 
-// Builds the stores over a set of services. `changes` ticks whenever anything that a screen shows may have changed.
-export function createApp(services, { firstProfileName }) {
-  const status = createStore(() => ({ isReady: false, problem: null }));
-  const changes = createStore(() => ({ count: 0 }));
-  const app = {
-    services,
-    firstProfileName,
-    status,
-    changes,
-    isCheckOn: () => app.lockSettings.get().enabled || app.profiles.hasKid(),
-    isAdult: () => ['adult', 'locked'].includes(app.profiles.standing()),
-    asAdult:
-      (action) =>
-      (...args) =>
-        app.isAdult() || app.pass.isOpen() ? action(...args) : REFUSED,
-  };
-  for (const [name, create] of Object.entries(STORES)) app[name] = create(app);
-  const { vault, presence, profiles, premium, lock, videos, refresh, sync, firstScreen } = app;
-
-  const stores = Object.keys(STORES)
-    .filter((name) => name !== 'descriptions')
-    .map((name) => app[name].store);
-  for (const store of [
-    ...stores,
-    status,
-    profiles.holder.store,
-    premium.entitlement,
-    lock.tries,
-    sync.link,
-  ]) {
-    store?.subscribe(() => changes.setState(({ count }) => ({ count: count + 1 })));
-  }
-  app.setAsideUnreadable = async () => app.pass.guarded(vault.setAside)();
-  profiles.onSwitch(app.overlay.clear);
-  premium.store.subscribe(app.player.review);
-
-  const stops = [
-    app.player.close,
-    app.pass.end,
-    app.overlay.clear,
-    refresh.stop,
-    sync.stop,
-    firstScreen.stop,
-    vault.close,
-  ];
-  let isStopped = false;
-  app.stop = () => {
-    isStopped = true;
-    stops.splice(0).forEach((stop) => stop?.());
-  };
-  vault.store.subscribe(({ isTakenOver }) => isTakenOver && app.stop());
-
-  function whileInFront(ms, action) {
-    let cancel;
-    const wait = () => {
-      cancel = services.clock.after(ms, () => {
-        if (presence.get().isForeground) action();
-        wait();
-      });
+// A part that asks for one further down the list fails here and now, not at its first use.
+function makeParts(app) {
+  for (const name of Object.keys(PARTS)) {
+    const get = () => {
+      throw new Error(`${name} is used before it is made: move it up the list of parts`);
     };
-    wait();
-    return () => cancel();
+    Object.defineProperty(app, name, { get, configurable: true });
+  }
+  return Object.entries(PARTS).map(([name, create]) => {
+    const value = create(app);
+    Object.defineProperty(app, name, { value });
+    return value;
+  });
+}
+
+// Builds the app over a set of services. `changes` ticks whenever anything that a screen shows may have changed.
+export function createApp(services, { firstProfileName }) {
+  const changes = createStore(() => ({ count: 0 }));
+  const deviceStores = [];
+
+  // The one way to make a store. One that changes too often to redraw the app for `isQuiet`, and is read directly.
+  function makeStore(initial, { isQuiet = false } = {}) {
+    const store = createStore(() => initial);
+    if (!isQuiet) store.subscribe(() => changes.setState(({ count }) => ({ count: count + 1 })));
+    return store;
   }
 
-  async function runInBackground() {
-    app.library.purge();
-    app.lockSettings.clearLeftovers();
-    stops.push(
-      changes.subscribe(firstScreen.saveSoon),
-      whileInFront(MINUTE_MS, refresh.runIfStale),
-      whileInFront(REFRESH_EVERY_MS, premium.check),
-      presence.on('isForeground', true, () => [refresh.runIfStale(), premium.check(), sync.run()]),
-      presence.on('isForeground', false, sync.runIfPending),
-      presence.on('isOnline', true, () => [refresh.run(), premium.check(), sync.run()]),
-      premium.store.subscribe(({ isPremium }) => isPremium && refresh.run()),
-    );
-    firstScreen.saveSoon();
-    await Promise.all([
-      refresh.run(),
-      premium.check(),
-      sync.run(),
-      premium.watch().then((stop) => stops.push(stop)),
-    ]);
+  // The same, for state that this device keeps between launches.
+  function makeDeviceStore(name, initial, isValid, options) {
+    deviceStores.push(keepOnDevice(makeStore(initial, options), app.storage, name, isValid));
+    return deviceStores[deviceStores.length - 1];
   }
 
-  const drawn = new Promise((resolve) => (app.noteDrawn = resolve));
-
-  // Reads what the first screen needs. The rest is read once that has been drawn, and then the network is asked.
-  app.start = async () => {
-    try {
-      await vault.open();
-      stops.push(...presence.watch());
-      const needed = [
-        app.records,
-        app.channelInfo,
-        app.lockSettings,
-        profiles.holder,
-        premium,
-        lock,
-        refresh,
-        sync,
-        firstScreen,
-      ];
-      await Promise.all(needed.map((store) => store.load()));
-      profiles.begin();
-      app.feed.openDefaultView();
-    } catch (error) {
-      status.setState({ problem: asProblem(error, 'storageUnreadable').code });
-      return;
-    }
-    stops.push(services.clock.after(SECOND_MS, app.noteDrawn));
-    if (!app.feed.items().length) app.noteDrawn();
-    const loading = videos.load(drawn);
-    status.setState({ isReady: true });
-    await loading;
-    if (!isStopped) await runInBackground();
-  };
-
-  return app;
+  const app = { services, firstProfileName, changes, makeStore, makeDeviceStore };
+  const parts = makeParts(app);
+  return Object.assign(app, createLaunch(app, [...deviceStores, ...parts]));
 }

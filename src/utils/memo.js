@@ -10,3 +10,9 @@ export function memoLast(compute) {
     return result;
   };
 }
+
+// The same, apart for each value of the first argument.
+export function memoEach(compute) {
+  const memos = new Map();
+  return (key, ...rest) => (memos.get(key) ?? memos.set(key, memoLast(compute)).get(key))(key, ...rest);
+}

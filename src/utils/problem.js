@@ -7,5 +7,3 @@ export class Problem extends Error {
     this.isProblem = true;
   }
 }
-
-export const asProblem = (error, fallbackCode) => (error?.isProblem ? error : new Problem(fallbackCode));

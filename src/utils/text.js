@@ -36,31 +36,11 @@ export const initialOf = (name) => ([...name][0] ?? '').toUpperCase();
 
 export const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
-// FNV-1a. Stored shard names depend on it.
+// FNV-1a. The names of stored shards depend on it, so it must never change.
 export function hashOf(text) {
   let hash = 0x811c9dc5;
   for (let index = 0; index < text.length; index++) {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
-}
-
-const encoder = new TextEncoder();
-let bytes = new Uint8Array(0);
-let words;
-
-// A hash for long text, taken four bytes at a step.
-export function fingerprintOf(text) {
-  if (bytes.length < 4 * (text.length + 1)) {
-    words = new Int32Array(text.length + 1);
-    bytes = new Uint8Array(words.buffer);
-  }
-  const { written } = encoder.encodeInto(text, bytes);
-  bytes.fill(0, written, written + 3);
-  let hash = written;
-  for (let index = 0; 4 * index < written; index++) {
-    hash = Math.imul(hash ^ words[index], 0x5bd1e995);
-    hash ^= hash >>> 15;
   }
   return hash >>> 0;
 }
@@ -71,3 +51,9 @@ export const scriptJson = (value) =>
     /[<\u2028\u2029]/g,
     (mark) => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
+
+const foldedTitles = new WeakMap();
+export const foldedTitleOf = (video) =>
+  foldedTitles.get(video) ?? foldedTitles.set(video, fold(video.title)).get(video);
+
+export const searchWordsOf = (query) => [...new Set(fold(query).split(/\s+/).filter(Boolean))];

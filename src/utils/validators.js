@@ -1,7 +1,7 @@
 export const isText = (value) => typeof value === 'string';
 export const isNumber = (value) => Number.isFinite(value);
 export const isFlag = (value) => typeof value === 'boolean';
-const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 export const optional = (check) => (value) => value === undefined || value === null || check(value);
 export const oneOf = (choices) => (value) => choices.includes(value);

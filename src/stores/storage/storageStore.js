@@ -1,8 +1,8 @@
+import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
-import { createStore } from 'zustand/vanilla';
-import { FORMAT_VERSION, SAVE_RETRY_MS } from '../config/limits';
-import { Problem } from '../utils/problem';
-import { parseJson } from '../utils/shape';
+import { FORMAT_VERSION, SAVE_RETRY_MS, VALUES_A_WRITE } from '../../config/limits';
+import { Problem } from '../../utils/problem';
+import { parseJson } from '../../utils/validators';
 
 const PREFIX = `v${FORMAT_VERSION}/`;
 
@@ -19,8 +19,8 @@ const combine = (a, b) => (a === undefined ? b : Array.isArray(a) ? [...a, ...b]
 
 // The one reader and serial writer of stored JSON. A value that cannot be read is never written over: what would
 // replace it goes to the same key with "~" added, and the two are combined whenever both can be read.
-export function createVault({ services }) {
-  const store = createStore(() => ({ unreadable: [], hasUnsaved: false, isTakenOver: false }));
+export function createStorageStore({ services, makeStore, log }) {
+  const store = makeStore({ unreadable: [], hasUnsaved: false, isTakenOver: false });
   const stored = new Set();
   const unreadable = new Set();
   const pending = new Map();
@@ -36,13 +36,10 @@ export function createVault({ services }) {
   }
   const readableCopiesOf = (key) => copiesOf(key).filter((copy) => !unreadable.has(copy));
 
-  // One bad row fails a whole batch on Android. A row that fails alone counts as unreadable.
+  // One bad row fails every batch that is read along with it. A row that fails alone gives null.
+  const getAlone = (key) => services.keyValue.get(PREFIX + key).catch(() => null);
   const getEach = (keys) =>
-    services.keyValue
-      .getMany(keys.map((key) => PREFIX + key))
-      .catch(async () =>
-        keys.length > 1 ? (await Promise.all(keys.map((key) => getEach([key])))).flat() : [null],
-      );
+    services.keyValue.getMany(keys.map((key) => PREFIX + key)).catch(() => Promise.all(keys.map(getAlone)));
 
   async function read(keys, isValid) {
     const unsaved = keys.map((key) => pending.get(key));
@@ -90,7 +87,8 @@ export function createVault({ services }) {
         const [batch, later] = partition(rest, ([key]) => pattern.test(key));
         rest = later;
         batch.forEach(([, valueOf]) => tried.add(valueOf));
-        if (batch.length && !isClosed) await writeBatch(batch).catch(() => {});
+        for (const some of chunk(batch, VALUES_A_WRITE))
+          if (!isClosed) await writeBatch(some).catch(log.record);
       }
     }
     writing = null;
@@ -124,13 +122,15 @@ export function createVault({ services }) {
     // Waits for the next write or flush. For fetched data, which comes in many small pieces.
     stage,
     flush,
-    close,
+    stop: close,
     async open() {
       release = services.keyValue.claim(() => {
         close();
         store.setState({ isTakenOver: true });
       });
-      const keys = await services.keyValue.keys();
+      const keys = await services.keyValue.keys().catch((error) => {
+        throw log.asProblem(error, 'storageUnreadable');
+      });
       if (keys.some((key) => Number(/^v(\d+)\//.exec(key)?.[1]) > FORMAT_VERSION))
         throw new Problem('newerData');
       for (const key of keys) if (key.startsWith(PREFIX)) stored.add(key.slice(PREFIX.length));
@@ -144,18 +144,19 @@ export function createVault({ services }) {
       ),
     ],
     hasUnreadable: (prefix) => [...unreadable].some((key) => key.startsWith(prefix)),
-    // Whether the key, or with no key everything, is on disk once the writer has had its turn.
-    async isSaved(key) {
+    // Whether every key that begins so is on disk, once the writer has had its turn.
+    async isSaved(prefix = '') {
       await flush();
-      return key ? !pending.has(key) : pending.size === 0;
+      return ![...pending.keys()].some((key) => key.startsWith(prefix));
     },
-    // Moves unreadable values, byte for byte, to keys that are never read.
+    // Moves unreadable values, byte for byte, to keys that are never read. A row that gives no bytes is only cleared.
     async setAside() {
       const keys = [...unreadable];
-      const texts = await services.keyValue.getMany(keys.map((key) => PREFIX + key));
-      await services.keyValue.setMany(
-        keys.map((key, index) => [`aside/${services.clock.now()}/${key}`, texts[index]]),
-      );
+      const texts = await Promise.all(keys.map(getAlone));
+      const kept = keys
+        .map((key, index) => [`aside/${services.clock.now()}/${key}`, texts[index]])
+        .filter(([, text]) => text);
+      if (kept.length) await services.keyValue.setMany(kept);
       await services.keyValue.removeMany(keys.map((key) => PREFIX + key));
       keys.forEach((key) => stored.delete(key));
       unreadable.clear();

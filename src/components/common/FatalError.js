@@ -6,16 +6,16 @@ import { Button } from './Button';
 import { EmptyPage } from './EmptyState';
 
 // Shown in place of the whole app when it cannot go on.
-export function Halt({ reason, onRetry }) {
+export function FatalError({ reason, onRetry }) {
   const { t } = useTranslation();
   return (
     <View style={{ flex: 1, backgroundColor: useColors().background }}>
       <EmptyPage
         icon="alert-circle-outline"
-        title={t(`halt.${reason}.title`)}
-        text={t(`halt.${reason}.text`)}
+        title={t(`fatal.${reason}.title`)}
+        text={t(`fatal.${reason}.text`)}
       >
-        <Button title={t(reason === 'takenOver' ? 'halt.useHere' : 'common.retry')} onPress={onRetry} />
+        <Button title={t(reason === 'takenOver' ? 'fatal.useHere' : 'common.retry')} onPress={onRetry} />
       </EmptyPage>
     </View>
   );
@@ -28,7 +28,15 @@ export class CrashGuard extends Component {
     return { hasCrashed: true };
   }
 
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
   render() {
-    return this.state.hasCrashed ? <Halt reason="crash" onRetry={this.props.onRetry} /> : this.props.children;
+    return this.state.hasCrashed ? (
+      <FatalError reason="crash" onRetry={this.props.onRetry} />
+    ) : (
+      this.props.children
+    );
   }
 }

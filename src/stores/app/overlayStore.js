@@ -1,11 +1,10 @@
-import { createStore } from 'zustand/vanilla';
-import { TOAST_MS, UNDO_MS } from '../config/limits';
+import { TOAST_MS, UNDO_MS } from '../../config/limits';
 
 const NONE = { sheet: null, dialog: null, toast: null };
 
 // What floats above the screens: at most one sheet, one dialog and one toast.
-export function createOverlayStore({ services }) {
-  const store = createStore(() => NONE);
+export function createOverlayStore({ services, makeStore }) {
+  const store = makeStore(NONE);
   let cancelToast;
 
   function dismissToast() {
@@ -17,6 +16,11 @@ export function createOverlayStore({ services }) {
     if (!dialog && !sheet) return;
     store.setState({ sheet: null, dialog: null });
     dialog?.answer(undefined);
+  }
+
+  function clear() {
+    closePrompts();
+    dismissToast();
   }
 
   return {
@@ -45,9 +49,7 @@ export function createOverlayStore({ services }) {
         };
         store.setState({ dialog: { ...dialog, answer } });
       }),
-    clear() {
-      closePrompts();
-      dismissToast();
-    },
+    clear,
+    stop: clear,
   };
 }
