@@ -2,7 +2,7 @@ const LOOPBACK_ADDRESS = /^(::1|(::ffff:)?127\.\d+\.\d+\.\d+)$/;
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFIX = '/platform';
 
-// Answers /platform/… with `answer(path, { base })`, which gives { status, type, body }, and leaves the rest to
+// Answers /platform/… with `answer(path, { base })`, which gives { status, type, body, date }, and leaves the rest to
 // `otherwise`. Expo's server also listens on the network, for phones, so callers are checked here.
 exports.mountPlatform = (answer, otherwise) => async (request, response, next) => {
   if (!request.url.startsWith(`${PREFIX}/`)) return otherwise(request, response, next);
@@ -14,10 +14,12 @@ exports.mountPlatform = (answer, otherwise) => async (request, response, next) =
     status = 200,
     type = 'text/html',
     body = '',
+    date,
   } = await answer(request.url.slice(PREFIX.length), { base: `http://${host}${PREFIX}` });
   // YouTube's pages are data here, and must never run as this origin's own.
   const headers = {
     'Content-Type': `${type}; charset=utf-8`,
+    ...(date && { Date: date }),
     'Cache-Control': 'no-store',
     'Content-Security-Policy': 'sandbox',
   };

@@ -1,5 +1,5 @@
 const PATHS =
-  /^\/(feeds\/videos\.xml|iframe_api|watch|results|(@[^/]+|(channel|c|user)\/[^/]+|(?!redirect$|attribution_link$)[\w%.-]+)(\/(featured|videos))?)$/;
+  /^\/(feeds\/videos\.xml|iframe_api|watch|results|(@[^/]+|(channel|c|user)\/[^/]+|(?!redirect$|attribution_link$)[\w%.-]+)(\/(featured|videos|streams))?)$/;
 const REDIRECTS_MAX = 3;
 const BYTES_MAX = 8 * 1024 * 1024;
 const HEADERS = {
@@ -38,6 +38,7 @@ exports.createRelay = (upstream = 'https://www.youtube.com') => {
           return {
             status: response.status,
             type: response.headers.get('content-type')?.split(';')[0],
+            date: response.headers.get('date'),
             body: await bodyOf(response),
           };
         url = new URL(location, url);

@@ -1,10 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import uniqBy from 'lodash/uniqBy';
-import { parseChapters } from '../src/utils/descriptionParser';
-import { parseFeed } from '../src/utils/feedParser';
-import { parseList } from '../src/utils/listParser';
-import { parseChannelPage, parseSearchPage, parseWatchPage } from '../src/utils/pageParser';
+import { DAY_MS } from '../src/config/limits';
+import { parseList } from '../src/utils/lists/listParser';
+import { readDescription } from '../src/utils/youtube/descriptionParser';
+import { parseFeed } from '../src/utils/youtube/feedParser';
+import { parseChannelPage, parseSearchPage, parseWatchPage } from '../src/utils/youtube/pageParser';
+import { parseUploadsPage } from '../src/utils/youtube/uploadsParser';
 
 // Recorded feeds, pages and lists belong to other people, so they live outside the project, in SAMPLES.
 const read = (name) => fs.readFileSync(path.join(process.env.SAMPLES, name), 'utf8');
@@ -26,8 +28,8 @@ test.each(expected('feeds'))('feed %s', (name, { channelId, title, videos }) => 
 test.each(['nasa-2026-08', 'atomic14-2026-02', 'apple-empty-channelid-2023-06', 'aeronewsgermany-2025-04'])(
   'chapters in %s',
   (name) => {
-    const lists = parseFeed(read(`feeds/${name}.xml`)).entries.map(({ description }) =>
-      parseChapters(description),
+    const lists = parseFeed(read(`feeds/${name}.xml`)).entries.map(
+      ({ description }) => readDescription(description, 0).chapters,
     );
     expect(lists.some((chapters) => chapters.length > 2 && chapters.every(({ label }) => label))).toBe(true);
   },
@@ -35,7 +37,7 @@ test.each(['nasa-2026-08', 'atomic14-2026-02', 'apple-empty-channelid-2023-06', 
 
 test.each(expected('lists'))('list %s', (name, { channels, otherEntries }) => {
   if (name.includes('broken')) return expect(() => parseList(read(`lists/${name}`))).toThrow('listBroken');
-  const { entries, notChannels } = parseList(read(`lists/${name}`));
+  const { entries, leftOut } = parseList(read(`lists/${name}`));
   const withId = entries.filter(({ link }) => link.kind === 'channel');
   expect(uniqBy(withId, 'link.value').map(({ link, title, folder }) => [link.value, title, folder])).toEqual(
     channels.map(({ id, title, folder }) => [
@@ -44,7 +46,25 @@ test.each(expected('lists'))('list %s', (name, { channels, otherEntries }) => {
       folder === 'YouTube Subscriptions' ? '' : (folder ?? ''),
     ]),
   );
-  return expect(notChannels + entries.length - withId.length).toBe(otherEntries);
+  return expect(leftOut.length + entries.length - withId.length).toBe(otherEntries);
+});
+
+test.each([
+  ['videos-tab', 30, ['OOHUhSEdkB0', 5106, 8], ['Qt7jr6PiSt8', 453], [], 0],
+  ['streams-tab', 30, ['27J-wwgZydE', 3053, 240], ['nLoJ2L0AzDY', 8517], [], 0],
+  ['members-badge', 30, ['NrTa7xNduqI', 1127, 14], ['Z6knjNaKzMY', 287], ['KX-CC81OQHY'], 0],
+  ['live-badges', 20, ['4xDzrJKXOOY', 0, NaN], ['Gu-g8FRG4Zs', 7196], [], 5],
+  ['long-form-list', 100, ['VoKTluMU3mk', 42, 14], ['UzR9cvsz85g', 107], [], 0],
+])('uploads in %s', (name, count, first, last, members, live) => {
+  const { videos, avatarUrl } = parseUploadsPage(read(`uploads/api-${name}.json`));
+  expect([
+    videos.filter(({ title }) => title).length,
+    [videos[0].id, videos[0].lengthSec, videos[0].age?.leastMs / DAY_MS],
+    [videos.at(-1).id, videos.at(-1).lengthSec],
+    videos.filter((video) => video.isMembersOnly).map(({ id }) => id),
+    videos.filter(({ status }) => status === 'live').length,
+  ]).toEqual([count, first, last, members, live]);
+  expect(/^https:.*=s176/.test(avatarUrl)).toBe(/tab|members/.test(name));
 });
 
 test('pages that name a channel', () => {
@@ -60,6 +80,8 @@ test('pages that name a channel', () => {
     lengthSec: 3582,
     isLive: false,
     isUpcoming: false,
+    description: expect.stringMatching(/^Metrik/),
+    publishedAt: Date.parse('2023-06-19T18:00:10Z'),
   });
   expect(parseWatchPage(read('pages/watch-live-2020.html'))).toMatchObject({
     channel: { id: 'UCSJ4gkVC6NrvII8umztf0Ow', title: 'ChilledCow' },
@@ -84,5 +106,6 @@ test.each([
 ])('page %s gives %s', (name, code) => {
   expect(() => parseChannelPage(read(`pages/${name}`))).toThrow(code);
   expect(() => parseWatchPage(read(`pages/${name}`))).toThrow(code);
+  expect(() => parseUploadsPage(read(`pages/${name}`))).toThrow(code === 'refused' ? code : 'badAnswer');
   expect(() => parseFeed(read(`pages/${name}`))).toThrow('badAnswer');
 });

@@ -6,11 +6,19 @@ const installPlayer = require('./player');
 const NOT_FOUND = { status: 404, body: '<!DOCTYPE html><title>Error 404 (Not Found)</title>' };
 const SUGGESTED_IDS = [...new Set(Object.values(suggestions).flatMap((list) => list.map(({ id }) => id)))];
 const HEALTHY_CHANNELS = 11;
+const isStream = (video) => Boolean(video.isStream || video.live);
+const isLongForm = (video) => !video.isShort && !isStream(video);
+const LISTS = {
+  UULF: { script: 'longForm', holds: isLongForm },
+  UULV: { script: 'streams', holds: isStream },
+  UUMO: { script: 'members', holds: (video) => video.isMembersOnly },
+};
 
-// A stand-in for YouTube. Tests script it by changing `channels`: a channel's `feed`, `page` or `members` may be a
-// status, 'hang' or a body to send instead, and its videos take the fields that ./player.js describes.
+// A stand-in for YouTube. Tests script it by changing `channels`. A channel's `feed`, its list feeds (`longForm`,
+// `streams`, `members`), its `uploads` pages or any `page` may be a status, 'hang' or a body to send instead. Its
+// videos take the fields that ./player.js describes. `now` is its clock.
 exports.createStandIn = ({ now = Date.now(), channels = inventChannels(now) } = {}) => {
-  const standIn = { channels, requests: [], delayMs: 0, player: undefined };
+  const standIn = { channels, requests: [], delayMs: 0, player: undefined, now: Date.now };
 
   // A suggested channel is real, so it leads to an invented one under its id and borrows no name.
   const byId = (id) =>
@@ -34,10 +42,20 @@ exports.createStandIn = ({ now = Date.now(), channels = inventChannels(now) } = 
       ? byId(`UC${playlist.slice(4)}`)
       : (byId(query.get('channel_id')) ?? standIn.channel(query.get('user')));
     if (!channel) return NOT_FOUND;
-    const videos = playlist ? channel.videos.filter((video) => video.isMembersOnly) : channel.videos;
-    return scripted(playlist ? channel.members : channel.feed, () =>
-      playlist && !videos.length ? NOT_FOUND : { type: 'text/xml', body: markup.feed(channel, videos, base) },
+    const list = LISTS[playlist?.slice(0, 4)];
+    const videos = channel.videos.filter(list?.holds ?? Boolean);
+    return scripted(channel[list?.script ?? 'feed'], () =>
+      list && !videos.length ? NOT_FOUND : { type: 'text/xml', body: markup.feed(channel, videos, base) },
     );
+  }
+
+  function uploads(channel, holds, size, base) {
+    const videos = channel?.videos.filter(holds).slice(0, size);
+    return channel
+      ? scripted(channel.uploads ?? channel.page, () => ({
+          body: markup.uploadsPage(channel, videos, standIn.now(), base),
+        }))
+      : NOT_FOUND;
   }
 
   function playerScript() {
@@ -51,8 +69,11 @@ exports.createStandIn = ({ now = Date.now(), channels = inventChannels(now) } = 
   }
 
   function route({ pathname, searchParams: query }, base) {
-    const [first, second] = pathname.split('/').slice(1).map(decodeURIComponent);
+    const [first, second, tab] = pathname.split('/').slice(1).map(decodeURIComponent);
     if (first === 'feeds') return feed(query, base);
+    if (first === 'playlist') return uploads(byId(`UC${query.get('list').slice(4)}`), isLongForm, 100, base);
+    if (first === 'channel' && tab)
+      return uploads(byId(second), tab === 'streams' ? isStream : isLongForm, 30, base);
     if (first === 'iframe_api') return scripted(standIn.player, playerScript);
     if (first === 'vi' || first === 'avatar') return { type: 'image/svg+xml', body: markup.picture(second) };
     if (first === 'results') {
@@ -85,7 +106,7 @@ exports.createStandIn = ({ now = Date.now(), channels = inventChannels(now) } = 
     const answer = route(new URL(path, 'https://www.youtube.com'), base);
     if (standIn.delayMs && path.startsWith('/feeds/'))
       await new Promise((resolve) => setTimeout(resolve, standIn.delayMs));
-    return answer;
+    return { ...(await answer), date: new Date(standIn.now()).toUTCString() };
   };
   return standIn;
 };

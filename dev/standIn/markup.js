@@ -80,8 +80,65 @@ exports.watchPage = (channel, video, base) =>
         channelId: channel.id,
         author: channel.title,
         isUpcoming: video.isUpcoming,
+        shortDescription: video.description ?? '',
       },
+      microformat: { playerMicroformatRenderer: { publishDate: iso(video.publishedAt) } },
     }) + data('ytInitialData', { owner: { videoOwnerRenderer: { thumbnail: picture(channel, base) } } }),
+  );
+
+const DAY_SEC = 24 * 3600;
+// Each unit, its length and the age from which it is used: "13 days ago" is followed by "2 weeks ago".
+const AGE_UNITS = [
+  ['year', 365 * DAY_SEC, 365 * DAY_SEC],
+  ['month', 30 * DAY_SEC, 30 * DAY_SEC],
+  ['week', 7 * DAY_SEC, 14 * DAY_SEC],
+  ['day', DAY_SEC, DAY_SEC],
+  ['hour', 3600, 3600],
+  ['minute', 60, 60],
+  ['second', 1, 0],
+];
+
+function ageText(video, now) {
+  const seconds = Math.max(0, (now - video.publishedAt) / 1000);
+  const [unit, size] = AGE_UNITS.find(([, , from]) => seconds >= from);
+  const count = Math.floor(seconds / size);
+  return `${video.isStream ? 'Streamed ' : ''}${count} ${unit}${count === 1 ? '' : 's'} ago`;
+}
+
+function lockup(video, now) {
+  const length = new Date((video.durationSec ?? 600) * 1000)
+    .toISOString()
+    .slice(11, 19)
+    .replace(/^0(0:0?)?/, '');
+  const badge = {
+    text: video.isUpcoming ? 'Upcoming' : video.live ? 'LIVE' : length,
+    badgeStyle: `THUMBNAIL_OVERLAY_BADGE_STYLE_${video.live ? 'LIVE' : 'DEFAULT'}`,
+  };
+  const texts = video.isUpcoming || video.live ? ['12 waiting'] : ['1.2K views', ageText(video, now)];
+  const metadataRows = [
+    { metadataParts: texts.map((content) => ({ text: { content } })) },
+    ...(video.isMembersOnly ? [{ badges: [{ badgeViewModel: { badgeStyle: 'BADGE_MEMBERS_ONLY' } }] }] : []),
+  ];
+  const overlays = [{ thumbnailBottomOverlayViewModel: { badges: [{ thumbnailBadgeViewModel: badge }] } }];
+  return {
+    contentImage: { thumbnailViewModel: { overlays } },
+    metadata: {
+      lockupMetadataViewModel: {
+        title: { content: video.title },
+        metadata: { contentMetadataViewModel: { metadataRows } },
+      },
+    },
+    contentId: video.id,
+    contentType: 'LOCKUP_CONTENT_TYPE_VIDEO',
+  };
+}
+
+exports.uploadsPage = (channel, videos, now, base) =>
+  page(
+    data('ytInitialData', {
+      contents: videos.map((video) => ({ lockupViewModel: lockup(video, now) })),
+      metadata: { channelMetadataRenderer: { externalId: channel.id, avatar: picture(channel, base) } },
+    }),
   );
 
 exports.searchPage = (channels, base) =>

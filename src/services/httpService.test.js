@@ -7,7 +7,7 @@ global.XMLHttpRequest = class extends EventTarget {
   headers = {};
   open = () => (request = this);
   setRequestHeader = (name, value) => (this.headers[name] = value);
-  getAllResponseHeaders = () => '';
+  getAllResponseHeaders = () => 'Date: Fri, 15 Jan 2027 12:00:00 GMT';
   send = jest.fn();
   abort = jest.fn();
 };
@@ -22,7 +22,12 @@ const answerWith = (fields) => () => Object.assign(request, fields).onloadend();
 
 test('any status is an answer, text stays text, and no stored cookie is sent', async () => {
   const answer = await ask(answerWith({ status: 404, responseText: '{"a":1}', responseURL: `${ADDRESS}2` }));
-  expect(answer).toEqual({ status: 404, text: '{"a":1}', url: `${ADDRESS}2` });
+  expect(answer).toEqual({
+    status: 404,
+    text: '{"a":1}',
+    url: `${ADDRESS}2`,
+    date: 'Fri, 15 Jan 2027 12:00:00 GMT',
+  });
   expect(request).toMatchObject({ timeout: 15000, withCredentials: false, headers: { Cookie: 'SOCS=CAE=' } });
 });
 

@@ -1,31 +1,39 @@
 import { FEED_MAX_BYTES, PAGE_MAX_BYTES } from '../config/limits';
 import {
   channelPagePath,
+  FEED_HEADERS,
   feedPath,
   IMAGE_URL,
-  membersPath,
+  listFeedPath,
   PLAYER_SCRIPT_PATH,
   searchPath,
+  uploadsPath,
   userFeedPath,
   watchPath,
 } from '../config/platform';
-import { parseFeed } from '../utils/feedParser';
-import { parseChannelPage, parseSearchPage, parseWatchPage } from '../utils/pageParser';
 import { Problem } from '../utils/problem';
+import { parseFeed } from '../utils/youtube/feedParser';
+import { parseChannelPage, parseSearchPage, parseWatchPage } from '../utils/youtube/pageParser';
+import { parseUploadsPage } from '../utils/youtube/uploadsParser';
 
 const STATUS_PROBLEMS = { 403: 'refused', 404: 'notFound', 429: 'refused' };
 
+const unlessMissing = (empty) => (error) => (error.code === 'notFound' ? empty : Promise.reject(error));
+
 export function createPlatformService({ getText, endpoints: { base, pageHeaders, playerOrigin } }) {
   const ownOrigin = `${new URL(base).origin}/`;
+  const listeners = new Set();
 
   async function get(path, options) {
-    const { status, text, url } = await getText(base + path, options);
-    if (status !== 200) throw new Problem(STATUS_PROBLEMS[status] ?? 'badAnswer', { status });
+    const { status, text, url, date } = await getText(base + path, options);
     // A redirect away ends at the consent wall, a bot check or a Wi-Fi sign-in page.
-    if (!url.startsWith(ownOrigin)) throw new Problem('refused');
+    const isOwn = url.startsWith(ownOrigin);
+    listeners.forEach((listener) => listener({ status, time: isOwn ? Date.parse(date) : NaN }));
+    if (status !== 200) throw new Problem(STATUS_PROBLEMS[status] ?? 'badAnswer', { status });
+    if (!isOwn) throw new Problem('refused');
     return text;
   }
-  const getFeed = (path) => get(path, { maxBytes: FEED_MAX_BYTES });
+  const getFeed = (path) => get(path, { maxBytes: FEED_MAX_BYTES, headers: FEED_HEADERS });
   const getPage = (path) => get(path, { maxBytes: PAGE_MAX_BYTES, headers: pageHeaders });
 
   // Pictures load only from the platform. YouTube's own thumbnails follow from the id and are not kept.
@@ -47,14 +55,17 @@ export function createPlatformService({ getText, endpoints: { base, pageHeaders,
     readFeed,
     feed: async (channelId) => readFeed(await getFeed(feedPath(channelId))),
     userFeed: async (name) => readFeed(await getFeed(userFeedPath(name))),
-    async members(channelId) {
-      try {
-        return readFeed(await getFeed(membersPath(channelId))).entries;
-      } catch (error) {
-        // That is how YouTube says that the list is empty.
-        if (error.code === 'notFound') return [];
-        throw error;
-      }
+    // Gives null for a 404, which is how YouTube says that a list is empty, and is at times untrue.
+    listFeed: (kind, channelId) => getFeed(listFeedPath(kind, channelId)).then(readFeed, unlessMissing(null)),
+    uploads: (kind, channelId) =>
+      getPage(uploadsPath(kind, channelId)).then(
+        (page) => withSafeAvatar(parseUploadsPage(page)),
+        unlessMissing({ videos: [], avatarUrl: '' }),
+      ),
+    // The listener is given the status of every answer, and YouTube's time or NaN.
+    watchAnswers(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
     channelPage: async (kind, value) =>
       withSafeAvatar(parseChannelPage(await getPage(channelPagePath(kind, value)))),

@@ -1,8 +1,7 @@
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
-import { createStore } from 'zustand/vanilla';
-import { DESCRIPTION_PAGES_A_READ, VIDEOS_A_PAGE } from '../config/limits';
-import { isText, mapOf } from '../utils/shape';
+import { DESCRIPTION_PAGES_A_READ, VIDEOS_A_PAGE } from '../../config/limits';
+import { isText, mapOf } from '../../utils/validators';
 
 const PREFIX = 'descriptions/';
 const isPage = mapOf(isText);
@@ -11,13 +10,13 @@ const nameOf = ({ channelId, id }) => `${channelId}/${id}`;
 // Descriptions are most of a library's bytes, so they stay on disk and are read a page at a time. Pages fill in
 // order of arrival, whatever the channel, so a refresh adds to the last one and rewrites no other. A video's
 // `descriptionPage` says which is its own, and is 0 if it has none. The caller makes one change at a time.
-export function createDescriptionStore({ vault }) {
-  const store = createStore(() => ({ changedPage: 0 }));
+export function createDescriptionStore({ makeStore, storage }) {
+  const store = makeStore({ changedPage: 0 }, { isQuiet: true });
   let last;
 
   const readPages = async (numbers) =>
     (
-      await vault.read(
+      await storage.read(
         numbers.map((number) => PREFIX + number),
         isPage,
       )
@@ -27,7 +26,7 @@ export function createDescriptionStore({ vault }) {
     if ((texts[nameOf(video)] ?? '') === text) return;
     if (text) texts[nameOf(video)] = text;
     else delete texts[nameOf(video)];
-    vault.stage(PREFIX + number, () => (Object.keys(texts).length ? texts : undefined));
+    storage.stage(PREFIX + number, () => (Object.keys(texts).length ? texts : undefined));
     store.setState({ changedPage: number });
   }
 
@@ -53,8 +52,8 @@ export function createDescriptionStore({ vault }) {
   return {
     store,
     open,
-    async load() {
-      const numbers = vault.keysUnder(PREFIX).map((key) => Number(key.slice(PREFIX.length)) || 0);
+    async loadLastPage() {
+      const numbers = storage.keysUnder(PREFIX).map((key) => Number(key.slice(PREFIX.length)) || 0);
       [last] = await readPages([numbers.reduce((a, b) => Math.max(a, b), 1)]);
     },
     // Whether the app was closed with this video saved and its description not, as when storage is full.
@@ -73,7 +72,7 @@ export function createDescriptionStore({ vault }) {
       for (const some of chunk(Object.values(groupBy(videos, 'descriptionPage')), DESCRIPTION_PAGES_A_READ)) {
         const setText = await open(some.flat());
         some.flat().forEach((video) => setText(video));
-        await vault.flush();
+        await storage.flush();
       }
     },
   };

@@ -1,4 +1,4 @@
-import { feed } from '../../dev/standIn/markup';
+import { feed } from '../../../dev/standIn/markup';
 import { parseFeed } from './feedParser';
 import { parseChannelPage, parseWatchPage } from './pageParser';
 
@@ -41,6 +41,7 @@ test.each([
   ['HTML', '<!DOCTYPE html><html><body>Sign in to the Wi-Fi</body></html>'],
   ['a cut-off feed', XML.slice(0, -9)],
   ['a mismatched tag', XML.replace('</media:group>', '</media>')],
+  ['endless unclosed tags', `<feed>${'<a>'.repeat(170000)}`],
   ['entries with no ids', XML.replaceAll('12345678e10', '')],
 ])('%s is a failure, not an empty feed', (name, text) => expect(() => parseFeed(text)).toThrow('badAnswer'));
 

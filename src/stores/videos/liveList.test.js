@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
-import { PATCH_MAX } from '../config/limits';
-import { isSamePlace, joinLists, liveFilter, liveGroups, patch } from './liveList';
-import { newestFirst } from './videos';
+import { PATCH_MAX } from '../../config/limits';
+import { newestFirst } from '../../rules/feed/videos';
+import { joinLists } from '../../utils/joinLists';
+import { isSamePlace, liveFilter, liveGroups, patch } from './liveList';
 
 const video = fc.record({
   id: fc.constantFrom(...'abcdef'),

@@ -1,8 +1,11 @@
-import { FIRST_SCREEN_ITEMS, SEARCH_GLANCE_VIDEOS } from '../config/limits';
-import { compareText, fold } from '../utils/text';
-import { joinLists } from './liveList';
+import { joinLists } from '../../utils/joinLists';
+import { compareText, fold, searchWordsOf } from '../../utils/text';
 
 export const NO_FOLDER = 'none';
+// What the app calls it, folded. No folder may have that name.
+export const NO_FOLDER_NAME = 'no folder';
+// The views that list a kind of record, in the order that those were made.
+export const NOTED_VIEWS = { later: 'later', history: 'opened' };
 
 export const byName = (items) =>
   items
@@ -10,17 +13,16 @@ export const byName = (items) =>
     .sort(([a, first], [b, second]) => compareText(a, b) || compareText(first.id, second.id))
     .map(([, item]) => item);
 
+export function channelsMatching(channels, query) {
+  const words = searchWordsOf(query);
+  return words.length
+    ? channels.filter(({ name, title }) => words.every((word) => fold(`${name}\n${title}`).includes(word)))
+    : channels;
+}
+
 const reversals = new WeakMap();
 export const reversed = (list) =>
   reversals.get(list) ?? reversals.set(list, list.slice().reverse()).get(list);
-
-// A screenful of matches from the end of a list that is shown first, in the list's own order.
-export function firstMatches(list, isReversed, isMatch) {
-  const top = isReversed ? list.slice(-SEARCH_GLANCE_VIDEOS).reverse() : list.slice(0, SEARCH_GLANCE_VIDEOS);
-  let room = FIRST_SCREEN_ITEMS;
-  const matches = top.filter((video) => room > 0 && isMatch(video) && room--);
-  return isReversed ? matches.reverse() : matches;
-}
 
 // `members` maps a group to its videos. `groups` fixes the order, so that marking a video never moves another
 // group. Empty groups are left out.
@@ -47,25 +49,31 @@ export function groupingBy(grouping, channels, folders) {
   };
 }
 
-export const thisAndOlder = (videos, video) =>
-  videos.filter((other) => other.publishedAt <= video.publishedAt);
-
-// The video after `current` in a list as it once stood, passing over headers and what `isPlayable` refuses.
-export function nextIn(items, current, isPlayable) {
-  const start = items.findIndex((item) => item.id === current.id);
-  for (let index = start + 1; start >= 0 && index < items.length; index++) {
-    if (!items[index].isHeader && isPlayable(items[index])) return items[index];
-  }
-  return undefined;
+// `videos` are in the order shown, so in Watch Later "older" means saved earlier.
+export function thisAndOlder(videos, video, isReversed) {
+  const place = videos.findIndex(({ id }) => id === video.id);
+  if (place < 0) return [];
+  return isReversed ? videos.slice(0, place + 1) : videos.slice(place);
 }
 
-// Why a list is empty. "All caught up" is said only when there is something to have caught up with.
-export function emptyReason({ view, isSearching, hasChannels, isLoading, hasFailed, hasUnloaded, isQuiet }) {
+// Why a list is empty. "All caught up" is said only when no channel is in doubt, and there was something to watch.
+export function emptyReason({
+  view,
+  isSearching,
+  isOneFolder,
+  hasChannels,
+  isLoading,
+  isFetching,
+  isInDoubt,
+  isQuiet,
+}) {
   if (!hasChannels) return 'noChannels';
   if (isLoading) return 'loading';
   if (isSearching) return 'noMatch';
-  if (view === 'later' || view === 'history') return view;
-  if (hasFailed || hasUnloaded) return 'couldNotRefresh';
+  if (isOneFolder) return 'folder';
+  if (view !== 'unwatched' && view !== 'all') return view;
+  if (isFetching) return 'loading';
+  if (isInDoubt) return 'inDoubt';
   if (view === 'all') return 'noVideos';
   return isQuiet ? 'quiet' : 'caughtUp';
 }

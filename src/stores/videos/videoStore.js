@@ -1,30 +1,24 @@
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
-import { createStore } from 'zustand/vanilla';
-import { PUBLISH_EVERY_MS, VIDEO_PAGES_A_READ } from '../config/limits';
-import { isSamePlace, joinLists, patch } from '../rules/liveList';
-import { createVideoIndex } from '../rules/videoIndex';
-import {
-  changesFromFeed,
-  isStoredVideo,
-  makeVideo,
-  newestFirst,
-  oneOfEachId,
-  storedForm,
-} from '../rules/videos';
-import { listOf } from '../utils/shape';
+import { PUBLISH_EVERY_MS, VIDEO_PAGES_A_READ } from '../../config/limits';
+import { changesFromFeed, isStoredVideo, makeVideo, newestFirst, storedForm } from '../../rules/feed/videos';
+import { joinLists } from '../../utils/joinLists';
+import { listOf } from '../../utils/validators';
+import { isSamePlace, patch } from './liveList';
+import { createVideoIndex } from './videoIndex';
 
 const NONE = [];
-const listed = (videos) => ({ sorted: videos.sort(newestFirst), index: createVideoIndex(videos) });
+const listed = (videos, index = createVideoIndex(videos)) => ({ sorted: videos.sort(newestFirst), index });
 
 // The videos of every followed channel, stored in pages for each channel and apart from anyone's marks.
 // `sorted` is all of them, newest first, and `index` the same by id; `arrived` holds the ids that a refresh has
-// just added.
-export function createVideoStore({ services, vault, descriptions, channelInfo }) {
-  const store = createStore(() => ({ ...listed([]), arrived: NONE, isLoaded: false }));
+// just added. `texts` counts the changes that may have added or reworded one.
+export function createVideoStore({ services, makeStore, log, storage, longWork, descriptions, channelInfo }) {
+  const store = makeStore({ ...listed([]), arrived: NONE, texts: 0, isLoaded: false });
   const byChannel = new Map();
   const unpublished = [];
   let arrived = [];
+  let texts = 0;
   let cancelPublish = null;
   let lastTurn;
 
@@ -44,15 +38,15 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
       const versionOf = (video) => index.copiesOf(video.id).find((copy) => isSamePlace(copy, video));
       const ids = arrived;
       arrived = [];
-      store.setState({ sorted: patch(sorted, touched, versionOf), arrived: ids });
+      store.setState({ sorted: patch(sorted, touched, versionOf), arrived: ids, texts });
     }
     channelInfo.announce();
-    vault.flush();
+    storage.flush();
   }
 
   function savePagesOf(touched) {
     for (const { channelId, page } of touched) {
-      vault.stage(`videos/${channelId}/${page}`, () => {
+      storage.stage(`videos/${channelId}/${page}`, () => {
         const videos = ofChannel(channelId).filter((video) => video.page === page);
         return videos.length ? videos.map(storedForm) : undefined;
       });
@@ -72,27 +66,30 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
   // Changes wait for the load and for each other, since one may read a page of descriptions before rewriting it.
   function inTurn(action) {
     const turn = lastTurn.then(action);
-    lastTurn = turn.catch(() => {});
+    lastTurn = turn.catch(log.record);
     return turn;
   }
 
   async function load() {
-    await descriptions.load();
-    for (const keys of chunk(vault.keysUnder('videos/'), VIDEO_PAGES_A_READ)) {
-      const pages = await vault.read(keys, listOf(isStoredVideo));
-      keys.forEach((key, index) => {
+    await descriptions.loadLastPage();
+    const index = createVideoIndex([]);
+    for (const keys of chunk(storage.keysUnder('videos/'), VIDEO_PAGES_A_READ)) {
+      const pages = await storage.read(keys, listOf(isStoredVideo));
+      keys.forEach((key, place) => {
         const [, name, page] = key.split('/');
         // A channel's videos share one string, which makes every lookup by channel cheaper.
         const channelId = ofChannel(name)[0]?.channelId ?? name;
-        const videos = (pages[index] ?? NONE).map((fields) => makeVideo(fields, channelId, Number(page)));
+        const videos = (pages[place] ?? NONE).map((fields) => makeVideo(fields, channelId, Number(page)));
         // With no fingerprint, the next refresh reads the entry again.
         for (const video of videos) if (descriptions.isLost(video)) video.fingerprint = 0;
-        byChannel.set(channelId, ofChannel(channelId).concat(videos));
+        // An unreadable page that has become readable again holds videos that were fetched anew meanwhile.
+        byChannel.set(channelId, ofChannel(channelId).concat(videos.filter(index.add)));
       });
     }
-    // An unreadable page that has become readable again holds videos that were fetched anew meanwhile.
-    byChannel.forEach((videos, channelId) => byChannel.set(channelId, oneOfEachId(videos)));
-    store.setState({ ...listed(joinLists([...byChannel.values()])), isLoaded: true });
+    await longWork.pause();
+    const all = listed(joinLists([...byChannel.values()]), index);
+    await longWork.pause();
+    store.setState({ ...all, texts: ++texts, isLoaded: true });
   }
 
   return {
@@ -104,7 +101,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
     // Shows a few videos until the rest have been read. They are never written back.
     preview: (videos) => store.setState(listed(videos.map((video) => makeVideo(video)))),
     // `when` is the moment to begin. Changes asked for before then wait.
-    load: (when) => (lastTurn = when.then(load)),
+    loadAll: (when) => (lastTurn = when.then(load)),
 
     // Merges a feed's entries and gives how many were new. `isWanted` is asked at the last moment, so a fetch that
     // ends after an unfollow is dropped; `surplusIn` picks the videos that need not be kept.
@@ -127,6 +124,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
           planned.map(({ video }) => video),
           removed,
         );
+        texts++;
         if (isArrival) arrived.push(...added.map((video) => video.id));
         return added.length;
       }),
@@ -148,7 +146,7 @@ export function createVideoStore({ services, vault, descriptions, channelInfo })
       inTurn(async () => {
         await descriptions.erase(outgoing);
         savePagesOf(outgoing);
-        vault.flush();
+        storage.flush();
       });
     },
   };

@@ -1,7 +1,7 @@
-import { FEED_ENTRIES, OTHER_VIDEOS_KEPT, SHORT_MAX_SEC, VIDEOS_A_PAGE } from '../config/limits';
-import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
-import { isNumber, isText, matching, optional, shape } from '../utils/shape';
-import { compareText } from '../utils/text';
+import { FEED_ENTRIES, SHORT_MAX_SEC, VIDEOS_A_PAGE } from '../../config/limits';
+import { CHANNEL_ID, VIDEO_ID } from '../../config/platform';
+import { compareText } from '../../utils/text';
+import { isNumber, isText, matching, optional, shape } from '../../utils/validators';
 
 // Every video is made here, so that all have one shape and a long list stays quick to walk.
 export const makeVideo = (fields, channelId = fields.channelId, page = fields.page) => ({
@@ -18,6 +18,9 @@ export const makeVideo = (fields, channelId = fields.channelId, page = fields.pa
   isVertical: Boolean(fields.isVertical),
   isMembersOnly: Boolean(fields.isMembersOnly),
   hasNoViews: Boolean(fields.hasNoViews),
+  isStream: Boolean(fields.isStream),
+  isDateRough: Boolean(fields.isDateRough),
+  isLengthConfirmed: Boolean(fields.isLengthConfirmed),
 });
 
 // JSON leaves out what is undefined. The channel and the page are in the key.
@@ -33,6 +36,9 @@ export const storedForm = (video) => ({
   isVertical: video.isVertical || undefined,
   isMembersOnly: video.isMembersOnly || undefined,
   hasNoViews: video.hasNoViews || undefined,
+  isStream: video.isStream || undefined,
+  isDateRough: video.isDateRough || undefined,
+  isLengthConfirmed: video.isLengthConfirmed || undefined,
 });
 
 const STORED = {
@@ -47,7 +53,7 @@ export const isStoredVideo = shape(STORED);
 export const isVideo = shape({ ...STORED, channelId: matching(CHANNEL_ID) });
 
 export const isShort = (video) =>
-  video.isShort || (video.isVertical && video.durationSec > 0 && video.durationSec <= SHORT_MAX_SEC);
+  video.isShort || (video.isVertical && video.isLengthConfirmed && video.durationSec <= SHORT_MAX_SEC);
 
 // What a Watch Later or History record keeps, since another device may never see the video in a feed.
 export const noteOf = (video, at) => ({
@@ -59,13 +65,15 @@ export const noteOf = (video, at) => ({
   isMembersOnly: video.isMembersOnly,
 });
 
+export const videoFromNote = (id, note) => makeVideo({ ...note, id });
+
 export const newestFirst = (a, b) =>
   b.publishedAt - a.publishedAt || compareText(a.id, b.id) || compareText(a.channelId, b.channelId);
 
 // lodash's uniqBy compares every pair in a list under 200 long, which most channels are.
 export function oneOfEachId(videos) {
   const ids = new Set();
-  return videos.filter(({ id }) => ids.size < ids.add(id).size);
+  return videos.filter(({ id }) => !ids.has(id) && ids.add(id));
 }
 
 const isSameVideo = (a, b) => Object.keys(a).every((key) => a[key] === b[key]);
@@ -79,11 +87,12 @@ export function changesFromFeed(known, entries, channelId) {
   const changes = [];
   for (const entry of oneOfEachId(entries)) {
     const before = byId.get(entry.id);
+    if (before && entry.isDateRough) continue;
     if (!before && room-- <= 0) {
       page++;
       room = VIDEOS_A_PAGE - 1;
     }
-    const fields = { ...before, ...entry, isShort: entry.isShort || before?.isShort };
+    const fields = { ...before, isDateRough: false, ...entry, isShort: entry.isShort || before?.isShort };
     const video = makeVideo(fields, channelId, before?.page ?? page);
     if (before && isSameVideo(before, video)) continue;
     changes.push({ video, isNew: !before, description: entry.description });
@@ -104,10 +113,10 @@ export function changesFromMembers(known, members) {
     .map((video) => ({ ...video, isMembersOnly: ids.has(video.id) }));
 }
 
-export const surplusOf = (videos, isNeeded) =>
-  videos.length <= OTHER_VIDEOS_KEPT
-    ? []
-    : videos
-        .filter((video) => !isNeeded(video))
-        .sort(newestFirst)
-        .slice(OTHER_VIDEOS_KEPT);
+// A stream stays one, so a list that lacks it, or a wrong 404, changes nothing.
+export function changesFromStreams(known, streams) {
+  const ids = new Set(streams.map((entry) => entry.id));
+  return known
+    .filter((video) => !video.isStream && ids.has(video.id))
+    .map((video) => ({ ...video, isStream: true }));
+}

@@ -1,9 +1,9 @@
 import { decodeXML } from 'entities/decode';
 import { XMLParser } from 'fast-xml-parser';
-import { DESCRIPTION_MAX, TITLE_MAX } from '../config/limits';
-import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
-import { Problem } from './problem';
-import { clip, fingerprintOf } from './text';
+import { DESCRIPTION_MAX, FEED_MAX_TAGS, TITLE_MAX } from '../../config/limits';
+import { CHANNEL_ID, VIDEO_ID } from '../../config/platform';
+import { Problem } from '../problem';
+import { clip, hashOf } from '../text';
 
 // Entities are decoded below, in the few fields that are used, so a DOCTYPE can define none.
 const parser = new XMLParser({
@@ -45,6 +45,7 @@ const channelIdOf = (feed) =>
   ].find((id) => CHANNEL_ID.test(id));
 
 function readXml(xml) {
+  if (xml.split('<', FEED_MAX_TAGS).length === FEED_MAX_TAGS) return undefined;
   try {
     return parser.parse(xml.trimStart(), true).feed;
   } catch {
@@ -55,7 +56,7 @@ function readXml(xml) {
 // What changes for weeks without changing the video (the update time, the rating, any view count but 0), and what
 // is never read.
 const NOISE =
-  /<(?:updated>[^<]*<\/updated|media:(?:title>[^<]*<\/media:title|(?:starRating|content) [^>]*\/|statistics views="[1-9]\d*"\/)|author>\s*<name>[^<]*<\/name>\s*<uri>[^<]*<\/uri>\s*<\/author)>/g;
+  /<(?:updated>[^<]*<\/updated|media:(?:title>[^<]*<\/media:title|(?:starRating|content) [^<>]*\/|statistics views="[1-9]\d*"\/)|author>\s*<name>[^<]*<\/name>\s*<uri>[^<]*<\/uri>\s*<\/author)>/g;
 
 // Parsing is most of a refresh's work, and most entries are as they were. Those are cut out by fingerprint.
 function withoutKnown(xml, fingerprints) {
@@ -65,7 +66,7 @@ function withoutKnown(xml, fingerprints) {
   return entries.reduce(
     (kept, text) => {
       const end = text.indexOf('</entry>') + '</entry>'.length;
-      const fingerprint = fingerprintOf(text.slice(0, end));
+      const fingerprint = hashOf(text.slice(0, end));
       return (
         kept +
         (fingerprints.has(fingerprint) ? text.slice(end) : `<entry fingerprint="${fingerprint}">${text}`)
@@ -75,7 +76,7 @@ function withoutKnown(xml, fingerprints) {
   );
 }
 
-// `entries` leaves out those whose fingerprint is among `known`.
+// `entries` leaves out those whose fingerprint is among `known`. `dates` are those of all of them.
 export function parseFeed(xml, known = []) {
   const feed = readXml(withoutKnown(xml, new Set(known)));
   if (typeof feed !== 'object') throw new Problem('badAnswer');
@@ -86,5 +87,8 @@ export function parseFeed(xml, known = []) {
     channelId: channelIdOf(feed),
     title: clip(textOf(feed.author?.name) || textOf(feed.title), TITLE_MAX),
     entries,
+    dates: [...xml.slice(xml.search(/<entry[\s>]|$/)).matchAll(/<published>([^<]*)/g)]
+      .map(([, date]) => Date.parse(date.trim()))
+      .filter(Number.isFinite),
   };
 }

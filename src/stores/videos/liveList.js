@@ -1,19 +1,11 @@
-import { PATCH_MAX } from '../config/limits';
-import { newestFirst } from './videos';
+import { PATCH_MAX } from '../../config/limits';
+import { newestFirst } from '../../rules/feed/videos';
+import { joinLists } from '../../utils/joinLists';
 
-// Lists of videos, newest first, that remember how they differ from the list before. Whatever is derived from one
-// is then patched in the few places that changed, so a mark or an upload costs little in any library.
+// Lists of videos, newest first, that are patched instead of rebuilt. `steps` holds, for each list, the list that it
+// was made from and the videos that differ, so a filter or a grouping of it need look at only those videos.
 const steps = new WeakMap();
 const NONE = [];
-const PIECES_A_CALL = 2000;
-
-// Copying whole runs is the engine's work, and far quicker than a loop.
-export function joinLists(pieces) {
-  let list = NONE;
-  for (let start = 0; start < pieces.length; start += PIECES_A_CALL)
-    list = list.concat(...pieces.slice(start, start + PIECES_A_CALL));
-  return list;
-}
 
 function placeOf(list, video) {
   let [low, high] = [0, list.length];
@@ -27,7 +19,7 @@ function placeOf(list, video) {
 
 export const isSamePlace = (a, b) => a !== undefined && newestFirst(a, b) === 0;
 
-function versionIn(list, video) {
+export function versionIn(list, video) {
   const found = list[placeOf(list, video)];
   return isSamePlace(found, video) ? found : undefined;
 }

@@ -1,4 +1,6 @@
-import { newestFirst } from './videos';
+import { newestFirst } from '../../rules/feed/videos';
+
+const NONE = [];
 
 // Videos by id. Two channels can list one video, so an id can have several copies. That is rare, and so that a
 // large library needs no array for each video, those ids are kept apart.
@@ -7,7 +9,7 @@ export function createVideoIndex(videos) {
   const repeats = new Map();
   let repeatsRevision = 0;
 
-  const copiesOf = (id) => repeats.get(id) ?? (singles.has(id) ? [singles.get(id)] : []);
+  const copiesOf = (id) => repeats.get(id) ?? (singles.has(id) ? [singles.get(id)] : NONE);
 
   function set(id, copies) {
     if (repeats.delete(id) || copies.length > 1) repeatsRevision++;
@@ -16,9 +18,13 @@ export function createVideoIndex(videos) {
     else if (copies.length) singles.set(id, copies[0]);
   }
 
+  // Gives whether it was added. A channel has one copy at most.
   function add(video) {
-    if (singles.has(video.id) || repeats.has(video.id)) set(video.id, [...copiesOf(video.id), video]);
-    else singles.set(video.id, video);
+    const copies = copiesOf(video.id);
+    if (!copies.length) singles.set(video.id, video);
+    else if (copies.some(({ channelId }) => channelId === video.channelId)) return false;
+    else set(video.id, [...copies, video]);
+    return true;
   }
   videos.forEach(add);
 
