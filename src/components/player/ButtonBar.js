@@ -5,8 +5,9 @@ import { SKIP_SEC } from '../../config/limits';
 import { QUALITY_NAMES, watchUrl } from '../../config/platform';
 import { useApp, useAppState } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
-import { arrangeButtons } from '../../rules/playerButtons';
+import { arrangeButtons } from '../../rules/player/playerButtons';
 import { IconButton } from '../common/Button';
+import { shareVideo } from '../feed/videoMenus';
 import { BUTTON_ICONS } from './buttonIcons';
 
 const useStyles = makeStyles((colors) => ({
@@ -25,7 +26,8 @@ export function ButtonBar({ video, isKid }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { marks, overlay, player, services } = useApp();
+  const app = useApp();
+  const { marks, overlay, player, services } = app;
   const { stored, captions, rate, rates, quality, isReady, failure, watchLater, next } = useAppState(
     ({ profiles }) => ({
       ...player.store.getState(),
@@ -43,7 +45,7 @@ export function ButtonBar({ video, isKid }) {
     captions: {
       ...whenReady,
       ...(captions === 'on' && { icon: 'chatbox-ellipses', label: t('player.captionsOff') }),
-      onPress: () => player.command('captions', captions !== 'on'),
+      onPress: player.toggleCaptions,
     },
     quality: {
       ...whenReady,
@@ -51,8 +53,8 @@ export function ButtonBar({ video, isKid }) {
       label: t('player.qualityIs', { quality: qualityName }),
       onPress: () => overlay.toast({ key: 'player.qualityHow', values: { quality: qualityName } }),
     },
-    back: { ...whenReady, onPress: () => player.command('skip', -SKIP_SEC) },
-    forward: { ...whenReady, onPress: () => player.command('skip', SKIP_SEC) },
+    back: { ...whenReady, isRepeatable: true, onPress: () => player.skip(-SKIP_SEC) },
+    forward: { ...whenReady, isRepeatable: true, onPress: () => player.skip(SKIP_SEC) },
     speed: {
       disabled: whenReady.disabled || !rates.length,
       caption: speedOf(rate),
@@ -63,7 +65,7 @@ export function ButtonBar({ video, isKid }) {
           options: rates.map((value) => ({
             title: speedOf(value),
             isSelected: value === rate,
-            onPress: () => player.command('rate', value),
+            onPress: () => player.setSpeed(value),
           })),
         }),
     },
@@ -71,12 +73,7 @@ export function ButtonBar({ video, isKid }) {
       ...(watchLater && { icon: 'bookmark', label: t('video.removeLater') }),
       onPress: () => marks.toggleLater(video),
     },
-    share: {
-      async onPress() {
-        const outcome = await device.shareLink(watchUrl(video.id));
-        if (outcome !== 'shared') overlay.toast({ key: `share.${outcome}` });
-      },
-    },
+    share: { onPress: () => shareVideo(app, video) },
     open: {
       caption: t('player.youTube'),
       label: t('button.open'),
@@ -89,7 +86,7 @@ export function ButtonBar({ video, isKid }) {
     pip: {
       ...whenReady,
       caption: t('player.pip'),
-      onPress: () => (screen.pipKind() === 'embed' ? player.command('pip') : screen.enterPip()),
+      onPress: () => (screen.pipKind() === 'embed' ? player.command('pip') : player.setPipAsked(true)),
     },
     tv: {
       ...whenReady,

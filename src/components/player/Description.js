@@ -4,8 +4,9 @@ import { StyleSheet, Text } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../context/appContext';
 import { useColors } from '../../context/look';
-import { parseChapters, splitDescription } from '../../utils/descriptionParser';
+import { useTapGuard } from '../../context/useTapGuard';
 import { formatClock } from '../../utils/format';
+import { readDescription } from '../../utils/youtube/descriptionParser';
 import { Icon } from '../common/Icon';
 import { Group, Row } from '../common/Rows';
 import { Txt } from '../common/Txt';
@@ -48,13 +49,14 @@ function Chapters({ chapters }) {
 export function Description({ video, isKid }) {
   const { descriptions, player, services } = useApp();
   const color = useColors().accent;
-  const { id, channelId, descriptionPage, durationSec } = video;
+  const guarded = useTapGuard();
+  const { id, channelId, descriptionPage } = video;
+  const durationSec = video.isLengthConfirmed ? video.durationSec : 0;
   const [text, setText] = useState('');
   useEffect(() => {
     descriptions.of({ id, channelId, descriptionPage }).then(setText);
   }, [descriptions, id, channelId, descriptionPage]);
-  const parts = useMemo(() => splitDescription(text, durationSec), [text, durationSec]);
-  const chapters = useMemo(() => parseChapters(text, durationSec), [text, durationSec]);
+  const { chapters, parts } = useMemo(() => readDescription(text, durationSec), [text, durationSec]);
 
   function actionOf({ seconds, url }) {
     if (seconds !== undefined) return () => player.seek(seconds);
@@ -71,7 +73,7 @@ export function Description({ video, isKid }) {
             <Text
               key={index}
               role={part.url ? 'link' : 'button'}
-              onPress={actionOf(part)}
+              onPress={guarded(actionOf(part))}
               style={[styles.link, { color }]}
             >
               {part.text}

@@ -3,17 +3,17 @@ import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useApp } from '../../context/appContext';
 import { useColors } from '../../context/look';
-import { isPlayerPage, mayLoadInPlayer } from '../../rules/embedNavigation';
-import { EMBED_FRAME_SCRIPT } from '../../utils/playerPage';
+import { isPlayerPage, mayLoadInPlayer } from '../../rules/player/embedNavigation';
+import { EMBED_FRAME_SCRIPT } from '../../utils/player/playerPage';
 import { scriptJson } from '../../utils/text';
 import { usePlayerPage } from './usePlayerPage';
 
-export function Embed({ opening }) {
+export function Embed({ playSession }) {
   const { player, services } = useApp();
   const backgroundColor = useColors().video;
-  const source = usePlayerPage(opening);
+  const source = usePlayerPage(playSession);
   const webView = useRef(null);
-  const { isKid, videoId } = opening;
+  const { isKid, videoId } = playSession;
   const origin = source.baseUrl;
 
   useEffect(

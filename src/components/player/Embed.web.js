@@ -6,13 +6,13 @@ import { usePlayerPage } from './usePlayerPage';
 const FILL = { flex: 1, width: '100%', border: 0 };
 const CONFINED = 'allow-scripts allow-same-origin allow-presentation';
 
-export function Embed({ opening }) {
+export function Embed({ playSession }) {
   const { t } = useTranslation();
   const { player } = useApp();
-  const { html, baseUrl } = usePlayerPage(opening);
+  const { html, baseUrl } = usePlayerPage(playSession);
   const frame = useRef(null);
   const loads = useRef(0);
-  const { isKid } = opening;
+  const { isKid } = playSession;
 
   useEffect(() => {
     const onMessage = (event) => event.source === frame.current?.contentWindow && player.receive(event.data);

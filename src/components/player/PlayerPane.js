@@ -1,10 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PLAYER_MIN_SIZE } from '../../config/limits';
 import { useApp, useAppState } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
 import { useBack } from '../../context/useBack';
+import { useIsShortWindow } from '../../context/useIsShortWindow';
 import { IconButton } from '../common/Button';
 import { HeaderBar } from '../common/Screen';
 import { Txt } from '../common/Txt';
@@ -29,44 +31,63 @@ export function PlayerPane({ left, width }) {
   const { player } = useApp();
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
-  const { opening, video, isFullScreen, isOnlyVideo, isCovered } = useAppState(({ overlay }) => {
+  const { playSession, video, isFullScreen, isOnlyVideo, isCovered } = useAppState(({ overlay }) => {
     const state = player.store.getState();
     const { sheet, dialog } = overlay.store.getState();
     return {
-      opening: state.opening,
+      playSession: state.playSession,
       video: state.video,
       isFullScreen: state.isFullScreen,
       isOnlyVideo: player.isOnlyVideo(),
       isCovered: Boolean(sheet || dialog),
     };
   });
-  usePlayerSystem(isFocused);
+  const isOnTvScreen = useNavigationState(({ routes, index }) => routes[index].name === 'Tv');
+  const isShort = useIsShortWindow();
+  usePlayerSystem(isFocused || isOnTvScreen);
+  useEffect(() => Keyboard.dismiss(), []);
   useKeys(isFocused && !isCovered);
-  useBack(isFocused, () => (isFullScreen ? player.setFullScreen(false) : player.close()));
-  if (!opening) return null;
+  useBack(isFocused, () =>
+    isFullScreen && !playSession.usesPictures ? player.setFullScreen(false) : player.close(),
+  );
+  if (!playSession) return null;
 
+  const close = (
+    <IconButton
+      testID="player-close"
+      icon={left ? 'close' : 'chevron-back'}
+      label={t('player.close')}
+      onPress={player.close}
+      style={styles.close}
+    />
+  );
   const stageHeight = Math.max(PLAYER_MIN_SIZE, Math.min((width * 9) / 16, height * STAGE_SHARE));
   return (
     <View
       testID="player"
       style={[StyleSheet.absoluteFill, styles.pane, !isOnlyVideo && left > 0 && [styles.beside, { left }]]}
     >
-      {!isOnlyVideo && (
+      {!isOnlyVideo && !isShort && (
         <HeaderBar>
-          <IconButton
-            testID="player-close"
-            icon={left ? 'close' : 'chevron-back'}
-            label={t('player.close')}
-            onPress={player.close}
-            style={styles.close}
-          />
+          {close}
           <Txt kind="title" numberOfLines={1} style={styles.fill}>
             {t('player.title')}
           </Txt>
         </HeaderBar>
       )}
-      <Stage opening={opening} video={video} style={isOnlyVideo ? styles.fill : { height: stageHeight }} />
-      {!isOnlyVideo && <PlayerDetails key={opening.id} opening={opening} video={video} />}
+      <Stage
+        playSession={playSession}
+        video={video}
+        style={isOnlyVideo ? styles.fill : { height: stageHeight }}
+      />
+      {!isOnlyVideo && (
+        <PlayerDetails
+          key={playSession.id}
+          playSession={playSession}
+          video={video}
+          close={isShort && close}
+        />
+      )}
     </View>
   );
 }

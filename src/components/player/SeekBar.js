@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { SKIP_SEC } from '../../config/limits';
-import { TARGET } from '../../config/theme';
 import { useApp } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
 import { formatClock } from '../../utils/format';
@@ -14,7 +13,7 @@ const STEPS = { increment: SKIP_SEC, decrement: -SKIP_SEC };
 
 const useStyles = makeStyles((colors) => ({
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  reach: { flex: 1, height: TARGET, justifyContent: 'center' },
+  reach: { flex: 1, justifyContent: 'center' },
   track: { height: 6, borderRadius: 3, backgroundColor: colors.outline, pointerEvents: 'none' },
   done: { height: 6, borderRadius: 3, backgroundColor: colors.progress },
   knob: {
@@ -28,7 +27,7 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-export function SeekBar({ onTouch }) {
+export function SeekBar({ onTouch, height }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { player } = useApp();
@@ -59,7 +58,7 @@ export function SeekBar({ onTouch }) {
         aria-valuenow={Math.round(shown)}
         aria-valuetext={formatClock(shown)}
         accessibilityActions={Object.keys(STEPS).map((name) => ({ name }))}
-        onAccessibilityAction={({ nativeEvent }) => player.command('skip', STEPS[nativeEvent.actionName])}
+        onAccessibilityAction={({ nativeEvent }) => player.skip(STEPS[nativeEvent.actionName])}
         onLayout={({ nativeEvent }) => (box.current.width = nativeEvent.layout.width || 1)}
         onStartShouldSetResponder={() => durationSec > 0}
         onResponderTerminationRequest={() => false}
@@ -73,7 +72,7 @@ export function SeekBar({ onTouch }) {
           player.seek(secondsAt(event));
           setDragged(null);
         }}
-        style={styles.reach}
+        style={[styles.reach, { height }]}
       >
         <View style={styles.track}>
           <View

@@ -13,16 +13,23 @@ const useStyles = makeStyles((colors) => ({
   cover: { backgroundColor: colors.video },
   card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 10 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  next: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  next: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 6,
+    paddingRight: 12,
+    borderRadius: 12,
+    backgroundColor: colors.accent,
+  },
   picture: { width: 104 },
   words: { flexShrink: 1, maxWidth: 240 },
 }));
 
 function Card({ testID, children }) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { player } = useApp();
-  const isFullScreen = useAppState(() => player.store.getState().isFullScreen);
+
   return (
     <ScrollView
       testID={testID}
@@ -30,14 +37,6 @@ function Card({ testID, children }) {
       contentContainerStyle={styles.card}
     >
       {children}
-      {isFullScreen && (
-        <Button
-          kind="onVideo"
-          icon="contract"
-          title={t('player.leaveFullScreen')}
-          onPress={() => player.setFullScreen(false)}
-        />
-      )}
     </ScrollView>
   );
 }
@@ -59,6 +58,20 @@ export function EndCard({ video }) {
           {t(watched ? 'video.watched' : 'player.finished')}
         </Txt>
       </View>
+      {next && (
+        <Tap testID="end-next" onPress={player.playNext} style={styles.next}>
+          <Thumbnail video={next} style={styles.picture} />
+          <View style={styles.words}>
+            <Txt kind="strong" tone="onAccent">
+              {t('button.next')}
+            </Txt>
+            <Txt kind="title" tone="onAccent" numberOfLines={2}>
+              {next.title}
+            </Txt>
+          </View>
+          <Icon name="play" size={26} tone="onAccent" />
+        </Tap>
+      )}
       <View style={styles.line}>
         {watched && (
           <Button
@@ -70,19 +83,6 @@ export function EndCard({ video }) {
         )}
         <Button kind="onVideo" icon="refresh" title={t('player.replay')} onPress={player.replay} />
       </View>
-      {next && (
-        <Tap testID="end-next" onPress={player.playNext} style={styles.next}>
-          <Thumbnail video={next} style={styles.picture} />
-          <View style={styles.words}>
-            <Txt kind="small" tone="onVideo">
-              {t('button.next')}
-            </Txt>
-            <Txt kind="title" tone="onVideo" numberOfLines={2}>
-              {next.title}
-            </Txt>
-          </View>
-        </Tap>
-      )}
     </Card>
   );
 }
@@ -108,6 +108,7 @@ export function FailureCard({ failure, video, isKid }) {
     notEmbeddable: [open || dismiss, skip],
     upcoming: [save, retry],
     broken: [retry, open],
+    otherVideo: [{ ...retry, testID: 'back-to-video', title: t('player.backToVideo') }],
   }[failure] ?? [retry];
   return (
     <Card testID="failure-card">

@@ -8,8 +8,8 @@ export function useKeys(isActive) {
     if (!isActive) return undefined;
     const actions = new Map([
       [' ', player.togglePlay],
-      ['ArrowLeft', () => player.command('skip', -SKIP_SEC)],
-      ['ArrowRight', () => player.command('skip', SKIP_SEC)],
+      ['ArrowLeft', () => player.skip(-SKIP_SEC)],
+      ['ArrowRight', () => player.skip(SKIP_SEC)],
     ]);
     function onKey(event) {
       const isTaken =

@@ -1,17 +1,28 @@
 import { useMemo } from 'react';
 import { useApp } from '../../context/appContext';
-import { buildPlayerPage } from '../../utils/playerPage';
+import { buildPlayerPage } from '../../utils/player/playerPage';
 
-// Built once for an opening, so that no redraw reloads the player.
-export function usePlayerPage(opening) {
+// Built once for a play session, so that no redraw reloads the player.
+export function usePlayerPage(playSession) {
   const { services } = useApp();
   return useMemo(() => {
-    const { id, videoId, startSec, isKid } = opening;
+    const { id, videoId, startSec, isKid, allowance } = playSession;
     const { origin, scriptUrl } = services.platform.player;
+    const playsInBackground = services.screen.playsInBackground();
     const { language } = services.device.locale();
     return {
-      html: buildPlayerPage({ opening: id, videoId, startSec, isKid, origin, scriptUrl, language }),
+      html: buildPlayerPage({
+        playSession: id,
+        videoId,
+        startSec,
+        isKid,
+        origin,
+        scriptUrl,
+        language,
+        allowance,
+        playsInBackground,
+      }),
       baseUrl: origin,
     };
-  }, [opening, services]);
+  }, [playSession, services]);
 }

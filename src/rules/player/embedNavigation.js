@@ -1,4 +1,4 @@
-import { EMBED_ORIGIN, LINK_HOST } from '../config/platform';
+import { EMBED_ORIGIN, LINK_HOST } from '../../config/platform';
 
 const withoutSlash = (url) => url.replace(/[/#]+$/, '');
 

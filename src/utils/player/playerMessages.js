@@ -1,10 +1,10 @@
-import { PLAYER_STATE } from '../config/platform';
-import { isFlag, isNumber, isText, listOf, oneOf, optional, parseJson, shape } from './shape';
+import { PLAYER_STATE } from '../../config/platform';
+import { isFlag, isNumber, isText, listOf, oneOf, optional, parseJson, shape } from '../validators';
 
 const MESSAGE_MAX = 2000;
 const isSeconds = (value) => isNumber(value) && value >= 0;
 
-const hasEnvelope = shape({ opening: isText, type: isText });
+const hasEnvelope = shape({ playSession: isText, type: isText });
 
 const BODIES = new Map([
   ['ready', shape({})],
@@ -19,6 +19,9 @@ const BODIES = new Map([
       duration: isSeconds,
       videoId: optional(isText),
       isLive: optional(isFlag),
+      isMoving: optional(isFlag),
+      playedMs: optional(isSeconds),
+      isStopped: optional(isFlag),
       rate: optional(isNumber),
       rates: optional(listOf(isNumber)),
       quality: optional(isText),
