@@ -4,38 +4,45 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
 import { ParentCheck } from '../components/parent/ParentCheck';
 import { PinSetup } from '../components/parent/PinSetup';
-import { useApp, useAppState } from '../context/appContext';
+import { RecoveryCode } from '../components/parent/RecoveryCode';
+import { useApp, useAppValue } from '../context/appContext';
 
 // The one way into a protected area. Its children are mounted only while it has the focus and the pass.
-export function Guard({ area, hasBack = false, children }) {
+export function Guard({ area, onBack, children }) {
   const { t } = useTranslation();
-  const { pass } = useApp();
-  const navigation = useNavigation();
+  const { parentSession, parentCheck } = useApp();
   const isFocused = useIsFocused();
-  useLayoutEffect(() => (isFocused ? pass.enter(area) : undefined), [pass, area, isFocused]);
-  const { isHere, isOpen, mustChoosePin } = useAppState(() => ({
-    isHere: pass.visit()?.area === area,
-    isOpen: pass.isOpenFor(area),
-    mustChoosePin: pass.store.getState().mustChoosePin,
-  }));
+  useLayoutEffect(
+    () => (isFocused ? parentSession.enter(area) : undefined),
+    [parentSession, area, isFocused],
+  );
+  const step = useAppValue(() => {
+    if (parentSession.visit()?.area !== area) return 'elsewhere';
+    if (!parentSession.isOpenFor(area)) return 'check';
+    if (parentSession.store.getState().mustChoosePin) return 'pin';
+    return parentCheck.showsRecoveryCode() ? 'recovery' : 'open';
+  });
 
-  if (!isFocused || !isHere) return null;
-  if (isOpen && !mustChoosePin) return children;
+  if (!isFocused || step === 'elsewhere') return null;
+  if (step === 'open') return children;
   return (
-    <Screen title={t(isOpen ? 'pin.title' : 'check.title')} onBack={hasBack ? navigation.goBack : undefined}>
-      {isOpen ? <PinSetup /> : <ParentCheck />}
+    <Screen title={t(`${step}.title`)} onBack={onBack}>
+      {step === 'check' && <ParentCheck />}
+      {step === 'pin' && <PinSetup />}
+      {step === 'recovery' && <RecoveryCode />}
     </Screen>
   );
 }
 
 // For a screen that an adult opens freely and a child does not.
 export function GuardUnlessAdult({ area, children }) {
-  const isAdult = useAppState((app) => app.isAdult());
-  return isAdult ? (
-    children
-  ) : (
-    <Guard area={area} hasBack>
+  const navigation = useNavigation();
+  const isChild = useAppValue(({ profiles }) => profiles.isChild());
+  return isChild ? (
+    <Guard area={area} onBack={navigation.goBack}>
       {children}
     </Guard>
+  ) : (
+    children
   );
 }

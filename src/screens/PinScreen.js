@@ -9,12 +9,12 @@ import { useApp, useAppValue } from '../context/appContext';
 
 export function PinScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { lock, overlay, pass } = useApp();
-  const mayChange = useAppValue(lock.mayChangePin);
-  useEffect(() => () => pass.store.setState({ mayChangePin: false }), [pass]);
+  const { parentCheck, overlay, parentSession } = useApp();
+  const mayChange = useAppValue(parentCheck.mayChangePin);
+  useEffect(() => parentSession.endPinChange, [parentSession]);
 
   async function remove() {
-    const isRemoved = (await lock.removePin()) === 'saved';
+    const isRemoved = (await parentCheck.removePin()) === 'saved';
     overlay.toast({ key: isRemoved ? 'pin.removed' : 'pin.unsaved' });
     if (isRemoved) navigation.goBack();
   }

@@ -6,22 +6,26 @@ import { Button } from '../components/common/Button';
 import { Fault, Field } from '../components/common/Field';
 import { Group, ToggleRow } from '../components/common/Rows';
 import { Screen } from '../components/common/Screen';
-import { ColorChoice } from '../components/settings/ColorChoice';
+import { LookChoice } from '../components/parent/LookChoice';
+import { urgePin } from '../components/parent/urgePin';
 import { PROFILE_NAME_MAX } from '../config/limits';
-import { ACCENT_NAMES } from '../config/theme';
 import { useApp } from '../context/appContext';
 import { useBack } from '../context/useBack';
+import { usePaywall } from '../context/usePaywall';
+import { unusedLook } from '../rules/family/avatars';
 
 export function ProfileFormScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { family, library, lockSettings, overlay, profiles } = useApp();
+  const app = useApp();
+  const openPaywall = usePaywall();
+  const { family, library, parentLock, overlay, profiles } = app;
   const [before] = useState(() => profiles.get(params?.profileId));
   const [initial] = useState(
     () =>
       before ?? {
         name: '',
         isKid: false,
-        avatarColor: ACCENT_NAMES[profiles.all().length % ACCENT_NAMES.length],
+        ...unusedLook(profiles.all()),
       },
   );
   const [draft, setDraft] = useState(initial);
@@ -35,22 +39,29 @@ export function ProfileFormScreen({ navigation, route: { params } }) {
     setDraft({ ...draft, ...changes });
   }
 
+  function confirmKindChange() {
+    const dropped = channels.map(({ id }) => id).filter((id) => !keptIds.includes(id));
+    const kind = becomesKid ? 'toKid' : 'toAdult';
+    const losses = { channels: dropped.length, ...app.channels.lossesOf(before.id, ...dropped) };
+    return overlay.ask({
+      icon: becomesKid ? 'happy-outline' : 'person-outline',
+      title: t(`profile.${kind}`, { name: before.name }),
+      text: t(`profile.${kind}Text`, losses),
+      buttons: [{ kind: 'danger', testID: 'confirm', title: t(`profile.${kind}Action`), value: true }],
+    });
+  }
+
   async function save() {
+    const changesKind = before && before.isKid !== draft.isKid && !family.faultIn(draft);
+    if (changesKind && !(await confirmKindChange())) return;
+    return store();
+  }
+
+  async function store() {
     const outcome = family.save(draft, keptIds);
-    if (outcome === 'needsPremium') return navigation.navigate('Paywall', { reason: 'profiles' });
+    if (outcome === 'needsPremium') return openPaywall('profiles', store);
     if (outcome !== 'saved') return setFault(outcome);
-    const buttons = [
-      { title: t('pin.set'), testID: 'pin-accept', value: true },
-      { title: t('pin.skip'), testID: 'pin-skip', kind: 'plain', value: false },
-    ];
-    const urge = {
-      icon: 'keypad-outline',
-      title: t('pin.urgeTitle'),
-      text: t('pin.urgeText'),
-      buttons,
-      hasCancel: false,
-    };
-    if (becomesKid && !lockSettings.get().pin && (await overlay.ask(urge))) navigation.replace('Pin');
+    if (becomesKid && !parentLock.get().pin && (await urgePin(app, t))) navigation.replace('Pin');
     else if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -81,11 +92,7 @@ export function ProfileFormScreen({ navigation, route: { params } }) {
         error={isNameFault && faultText}
         autoFocus={!before}
       />
-      <ColorChoice
-        name={draft.name.trim()}
-        value={draft.avatarColor}
-        onChange={(avatarColor) => change({ avatarColor })}
-      />
+      <LookChoice profile={draft} onChange={change} />
       <Group>
         <ToggleRow
           testID="profile-kid"

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { confirmDanger } from '../components/channels/channelActions';
+import { confirmDanger } from '../components/channels/channelMenus';
 import { Button } from '../components/common/Button';
 import { Group, LinkRow } from '../components/common/Rows';
 import { Screen } from '../components/common/Screen';
 import { ProfileRow } from '../components/parent/ProfileRow';
+import { ChildRows } from '../components/settings/ChildRows';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
 import { TransferRows } from '../components/settings/TransferRows';
 import { useApp, useAppState } from '../context/appContext';
-import { isLastAdult } from '../rules/profiles';
+import { isLastAdult } from '../rules/family/profiles';
 
 // Everything about one profile, without switching to it.
 export function ProfileScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
-  const { family, overlay } = useApp();
+  const { family, overlay, profiles } = useApp();
   const { profileId } = params;
-  const { profile, all, count } = useAppState(({ profiles, library }) => ({
+  const { profile, all, count } = useAppState(({ library }) => ({
     profile: profiles.get(profileId),
     all: profiles.all(),
     count: library.channelsOf(profileId).length,
@@ -27,7 +28,9 @@ export function ProfileScreen({ navigation, route: { params } }) {
       text: t('profile.deleteText'),
       action: t('profile.delete'),
     };
-    if ((await confirmDanger(overlay, question)) && family.remove(profileId) === 'saved') navigation.goBack();
+    if (!(await confirmDanger(overlay, question)) || family.remove(profileId) !== 'saved') return;
+    if (profileId === profiles.activeId()) navigation.reset({ routes: [{ name: 'Switcher' }] });
+    else navigation.goBack();
   }
 
   return (
@@ -48,11 +51,8 @@ export function ProfileScreen({ navigation, route: { params } }) {
           onPress={() => navigation.navigate('ProfileChannels', params)}
         />
       </Group>
-      <PreferenceRows
-        profileId={profileId}
-        idPrefix="profile"
-        onArrangeButtons={() => navigation.navigate('Buttons', params)}
-      />
+      {profile.isKid && <ChildRows profile={profile} />}
+      <PreferenceRows profileId={profileId} idPrefix="profile" />
       <TransferRows profileId={profileId} idPrefix="profile" />
       {!isLastAdult(profile, all) && (
         <Button kind="danger" testID="profile-delete" title={t('profile.delete')} onPress={remove} />

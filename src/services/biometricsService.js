@@ -1,9 +1,10 @@
-import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
 export const biometricsService = {
+  // Weak biometrics count as enrolled, but `authenticate` does not accept them.
   async isAvailable() {
     try {
-      return (await hasHardwareAsync()) && (await isEnrolledAsync());
+      return (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG;
     } catch {
       return false;
     }

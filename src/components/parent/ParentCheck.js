@@ -33,6 +33,8 @@ function TypedAnswer({ label, error, onAnswer, ...props }) {
       onChangeText={setText}
       onSubmitEditing={submit}
       blurOnSubmit={false}
+      // The system's menu offers a web search.
+      contextMenuHidden
       autoFocus
       {...props}
     >
@@ -44,11 +46,11 @@ function TypedAnswer({ label, error, onAnswer, ...props }) {
 // Biometrics, else the PIN, else a sum. With `isForPinChange` it asks for the current PIN of a parent already inside.
 export function ParentCheck({ isForPinChange = false }) {
   const { t } = useTranslation();
-  const { lock, lockSettings } = useApp();
+  const { parentCheck, parentLock } = useApp();
   const { pin, biometrics, sum, waitSec } = useAppState(() => ({
-    ...lockSettings.get(),
-    ...lock.store.getState(),
-    waitSec: lock.waitSec(),
+    ...parentLock.get(),
+    ...parentCheck.store.getState(),
+    waitSec: parentCheck.waitSec(),
   }));
   const [isRecovering, setRecovering] = useState(false);
   const [outcome, setOutcome] = useState(null);
@@ -58,18 +60,18 @@ export function ParentCheck({ isForPinChange = false }) {
     FAULTS.includes(outcome) && t(outcome === 'wrong' ? `check.wrong.${method}` : `check.${outcome}`);
 
   const askBiometrics = () =>
-    lock.answerBiometrics(
+    parentCheck.answerBiometrics(
       { promptMessage: t('check.title'), cancelLabel: t('common.cancel') },
       { isRecovery: isRecovering },
     );
   const begin = useEffectEvent(() => {
-    lock.newSum();
+    parentCheck.newSum();
     if (biometrics && !isForPinChange) askBiometrics();
   });
   useEffect(() => begin(), []);
 
   async function answerPin(typed) {
-    setOutcome(await lock.answerPin(typed, isForPinChange ? CHANGING_PIN : undefined));
+    setOutcome(await parentCheck.answerPin(typed, isForPinChange ? CHANGING_PIN : undefined));
     pinField.current?.clear();
   }
   function setMode(recovering) {
@@ -98,7 +100,7 @@ export function ParentCheck({ isForPinChange = false }) {
           label={t('check.answer')}
           inputMode="numeric"
           error={error}
-          onAnswer={(text) => lock.answerSum(text).then(setOutcome)}
+          onAnswer={(text) => parentCheck.answerSum(text).then(setOutcome)}
         />
       </>
     ),
@@ -108,7 +110,7 @@ export function ParentCheck({ isForPinChange = false }) {
         label={t('check.code')}
         autoCapitalize="characters"
         error={error}
-        onAnswer={(text) => lock.answerRecoveryCode(text).then(setOutcome)}
+        onAnswer={(text) => parentCheck.answerRecoveryCode(text).then(setOutcome)}
       />
     ),
   };

@@ -10,7 +10,7 @@ const styles = StyleSheet.create({ field: { gap: 6 } });
 
 export function PinField({ label, error, digits, testID, onSubmit, onTextChange, ...props }) {
   const colors = useColors();
-  const { pass } = useApp();
+  const { parentSession } = useApp();
   const theme = useMemo(
     () => ({
       containerStyle: { justifyContent: 'center', gap: 6 },
@@ -36,7 +36,7 @@ export function PinField({ label, error, digits, testID, onSubmit, onTextChange,
         focusColor={colors.accent}
         theme={theme}
         onTextChange={(text) => {
-          pass.touch();
+          parentSession.touch();
           onTextChange?.(text);
         }}
         // The library's defaults would invite the system to fill in a text message's code.
@@ -44,6 +44,7 @@ export function PinField({ label, error, digits, testID, onSubmit, onTextChange,
           testID,
           'aria-label': label,
           autoComplete: 'off',
+          contextMenuHidden: true,
           textContentType: 'none',
           enterKeyHint: 'done',
           onSubmitEditing: onSubmit,

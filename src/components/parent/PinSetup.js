@@ -3,27 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PIN_MAX, PIN_MIN } from '../../config/limits';
 import { useApp } from '../../context/appContext';
-import { isValidPin } from '../../rules/parentCheck';
+import { isValidPin } from '../../rules/family/parentCheck';
 import { Button } from '../common/Button';
 import { Fault } from '../common/Field';
-import { Txt } from '../common/Txt';
 import { PinField } from './PinField';
 
 const RANGE = { min: PIN_MIN, max: PIN_MAX };
 
 const styles = StyleSheet.create({
   box: { width: '100%', maxWidth: 360, alignSelf: 'center', gap: 16 },
-  code: { fontSize: 24, letterSpacing: 1, fontVariant: ['tabular-nums'] },
 });
 
-// A new PIN, twice, then its recovery code. Nothing is stored until the parent says that the code is kept.
+// A new PIN, twice. The guard then shows its recovery code.
 export function PinSetup({ onDone }) {
   const { t } = useTranslation();
-  const { lock, lockSettings, overlay } = useApp();
+  const { parentCheck } = useApp();
   const [pin, setPin] = useState('');
   const [repeated, setRepeated] = useState('');
   const [fault, setFault] = useState(null);
-  const [code, setCode] = useState(null);
+  const isSaving = useRef(false);
   const repeatField = useRef(null);
 
   function checkFirst() {
@@ -35,30 +33,18 @@ export function PinSetup({ onDone }) {
     setFault(found);
     if (found) repeatField.current.clear();
     if (found) setRepeated('');
-    else setCode(lockSettings.newRecoveryCode());
+    else save();
   }
   async function save() {
-    if ((await lock.savePin(pin, code)) !== 'saved') return setFault('unsaved');
-    overlay.toast({ key: 'pin.saved' });
-    onDone?.();
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const outcome = await parentCheck.savePin(pin);
+    isSaving.current = false;
+    if (outcome === 'saved') onDone?.();
+    else setFault('unsaved');
   }
   const faultIf = (name) => fault === name && t(`pin.${name}`, RANGE);
 
-  if (code) {
-    return (
-      <View style={styles.box}>
-        <Txt isCentered>{t('pin.codeIntro')}</Txt>
-        <Txt kind="display" testID="recovery-code" selectable isCentered style={styles.code}>
-          {code}
-        </Txt>
-        <Txt kind="note" tone="secondary" isCentered>
-          {t('pin.codeWarning')}
-        </Txt>
-        <Fault text={faultIf('unsaved')} isCentered />
-        <Button testID="recovery-done" title={t('pin.codeKept')} onPress={save} />
-      </View>
-    );
-  }
   return (
     <View style={styles.box}>
       <PinField
@@ -79,7 +65,8 @@ export function PinSetup({ onDone }) {
         onTextChange={setRepeated}
         onSubmit={checkBoth}
       />
-      <Button title={t('common.continue')} onPress={checkBoth} />
+      <Fault text={faultIf('unsaved')} isCentered />
+      <Button testID="pin-continue" title={t('common.continue')} onPress={checkBoth} />
     </View>
   );
 }

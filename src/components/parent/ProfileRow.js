@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../context/appContext';
-import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Rows';
+import { Face } from './Face';
 
 export function ProfileRow({ profile, ...props }) {
   const { t } = useTranslation();
-  const { isActive, isLocked } = useAppState(({ profiles }) => ({
+  const { isActive, isLocked } = useAppState(({ profiles, access }) => ({
     isActive: profiles.activeId() === profile.id,
-    isLocked: profiles.isLocked(profile),
+    isLocked: access.isLocked(profile),
   }));
   const notes = [
     t(profile.isKid ? 'profile.kid' : 'profile.adult'),
@@ -17,7 +17,7 @@ export function ProfileRow({ profile, ...props }) {
   ];
   return (
     <Row
-      leading={<Avatar name={profile.name} color={profile.avatarColor} size={48} />}
+      leading={<Face profile={profile} size={48} />}
       title={profile.name}
       note={notes.filter(Boolean).join(' · ')}
       trailing={

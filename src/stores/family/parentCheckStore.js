@@ -1,25 +1,23 @@
-import { createStore } from 'zustand/vanilla';
-import { LOCK_OUT_MS, SECOND_MS } from '../config/limits';
-import { isRightSum, isValidPin, makeSum, NO_TRIES, spendTry } from '../rules/parentCheck';
-import { isNumber, shape } from '../utils/shape';
-import { createDeviceValue } from './deviceValue';
-import { REFUSED } from './passStore';
+import { LOCK_OUT_MS, SECOND_MS } from '../../config/limits';
+import { isRightSum, isValidPin, makeSum, NO_TRIES, spendTry } from '../../rules/family/parentCheck';
+import { isNumber, shape } from '../../utils/validators';
+import { REFUSED } from './parentSessionStore';
 
 const RECOVERED = { mayChangePin: true, mustChoosePin: true };
 
 // The parent check: its answers, its lock-out and its settings. An answer gives 'passed', 'wrong', 'locked',
 // 'busy', 'unsaved' (the try could not be stored), 'keystore' (the PIN's hash cannot be read) or 'refused'.
-export function createLockStore({
+export function createParentCheckStore({
   services,
-  vault,
-  lockSettings: settings,
-  pass,
-  presence,
+  makeStore,
+  makeDeviceStore,
+  parentLock,
+  parentSession,
   overlay,
   profiles,
 }) {
-  const store = createStore(() => ({ sum: null }));
-  const tries = createDeviceValue(vault, 'tries', NO_TRIES, shape({ wrong: isNumber, waitMs: isNumber }));
+  const store = makeStore({ sum: null });
+  const tries = makeDeviceStore('tries', NO_TRIES, shape({ wrong: isNumber, waitMs: isNumber }));
   let isBusy = false;
   let cancelTick;
 
@@ -38,7 +36,7 @@ export function createLockStore({
 
   function succeed(visit, wrong, rights) {
     tries.set(NO_TRIES);
-    pass.grant(visit, rights);
+    parentSession.grant(visit, rights);
     if (wrong) overlay.toast({ key: 'check.wrongTries', values: { count: wrong } });
     return 'passed';
   }
@@ -48,7 +46,7 @@ export function createLockStore({
     if (tries.get().waitMs > 0) return 'locked';
     isBusy = true;
     try {
-      return await action(pass.visit(), tries.get());
+      return await action(parentSession.visit(), tries.get());
     } finally {
       isBusy = false;
     }
@@ -63,66 +61,75 @@ export function createLockStore({
         return 'unsaved';
       }
       try {
-        return (await judge(answer))
-          ? succeed(presence.get().isForeground ? visit : null, before.wrong, rights)
-          : 'wrong';
+        return (await judge(answer)) ? succeed(visit, before.wrong, rights) : 'wrong';
       } finally {
         countDown();
       }
     });
 
   const newSum = () => store.setState(({ sum }) => ({ sum: makeSum(services.crypto.randomBelow, sum) }));
-  const mayChangePin = () => pass.isOpen() && (!settings.get().pin || pass.store.getState().mayChangePin);
+  const mayChangePin = () =>
+    parentSession.isOpen() && (!parentLock.get().pin || parentSession.store.getState().mayChangePin);
 
   async function changePin(change) {
     if (!mayChangePin()) return REFUSED;
     if (!(await change().catch(() => false))) return 'unsaved';
-    pass.store.setState({ mayChangePin: false, mustChoosePin: false });
+    parentSession.endPinChange();
     return 'saved';
   }
 
   return {
     store,
-    tries: tries.store,
+
     newSum,
     mayChangePin,
     waitSec: () => Math.ceil(tries.get().waitMs / SECOND_MS),
-    async load() {
-      if (!(await tries.load()) && tries.isUnreadable()) tries.set({ waitMs: LOCK_OUT_MS });
+    afterLoad() {
+      if (tries.isUnreadable() && !tries.has('waitMs')) tries.set({ waitMs: LOCK_OUT_MS });
       countDown();
     },
 
     async answerSum(answer) {
       const { sum } = store.getState();
-      if (settings.get().pin || !sum) return REFUSED;
+      if (parentLock.get().pin || !sum) return REFUSED;
       const outcome = await attempt(() => (typed) => isRightSum(sum, typed), answer);
       if (outcome === 'wrong' || outcome === 'passed') newSum();
       return outcome;
     },
     answerPin: async (pin, rights) =>
-      settings.get().pin ? attempt(settings.pinJudge, pin, rights) : REFUSED,
-    answerRecoveryCode: (code) => attempt(() => settings.isRecoveryCode, code, RECOVERED),
+      parentLock.get().pin ? attempt(parentLock.pinJudge, pin, rights) : REFUSED,
+    answerRecoveryCode: (code) => attempt(() => parentLock.isRecoveryCode, code, RECOVERED),
     // The system limits its own tries, and a cancel is not a wrong answer.
     answerBiometrics: (prompt, { isRecovery } = {}) =>
       alone(async (visit, before) => {
-        if (!settings.get().biometrics || !(await services.biometrics.isAvailable())) return REFUSED;
+        if (!parentLock.get().biometrics || !(await services.biometrics.isAvailable())) return REFUSED;
         const isParent = await services.biometrics.authenticate(prompt);
         return isParent ? succeed(visit, before.wrong, isRecovery ? RECOVERED : {}) : REFUSED;
       }),
 
-    savePin: async (pin, recoveryCode) =>
-      isValidPin(pin) ? changePin(() => settings.savePin(pin, recoveryCode)) : REFUSED,
-    removePin: () => changePin(settings.removePin),
-    setEnabled: pass.guarded((enabled) => {
+    // The PIN takes effect at once. Its recovery code is shown next.
+    async savePin(pin) {
+      const outcome = isValidPin(pin) ? await changePin(() => parentLock.savePin(pin)) : REFUSED;
+      if (outcome === 'saved' && parentSession.isOpen()) parentSession.setShowsRecoveryCode(true);
+      return outcome;
+    },
+    showsRecoveryCode() {
+      const { visit, showsRecoveryCode } = parentSession.store.getState();
+      return Boolean(parentLock.get().pin?.newRecovery) && (showsRecoveryCode ?? visit?.area === 'settings');
+    },
+    readRecoveryCode: async () =>
+      parentSession.isOpen() ? parentLock.readNewCode().catch(() => null) : null,
+    keepRecoveryCode: parentSession.guarded(() => parentLock.keepNewCode().catch(() => false)),
+    removePin: () => changePin(parentLock.removePin),
+    setEnabled: parentSession.guarded((enabled) => {
       if (!enabled && profiles.hasKid()) return REFUSED;
-      pass.grant(pass.visit());
-      return settings.set({ enabled });
+      parentSession.grant(parentSession.visit());
+      return parentLock.setEnabled(enabled);
     }),
-    setBiometrics: pass.guarded((biometrics, prompt) =>
-      pass.during(async () => {
-        if (biometrics && !(await services.biometrics.authenticate(prompt))) return REFUSED;
-        return settings.set({ biometrics });
-      }),
-    ),
+    setBiometrics: parentSession.guarded(async (biometrics, prompt) => {
+      const authenticate = () => services.biometrics.authenticate(prompt);
+      if (biometrics && !(await parentSession.duringSystemSheet(authenticate))) return REFUSED;
+      return parentLock.setBiometrics(biometrics);
+    }),
   };
 }

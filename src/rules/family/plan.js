@@ -1,5 +1,5 @@
-import { ENTITLEMENT_GRACE_MS, FREE_CHANNELS } from '../config/limits';
-import { compareText } from '../utils/text';
+import { ENTITLEMENT_GRACE_MS, FREE_CHANNELS } from '../../config/limits';
+import { compareText } from '../../utils/text';
 import { firstAdultOf } from './profiles';
 
 export const FREE = { tier: 'free' };
@@ -24,3 +24,11 @@ export const freeChannelIds = (firstAdultSubscriptions) =>
     .sort(([aId, a], [bId, b]) => a.addedAt - b.addedAt || compareText(aId, bId))
     .slice(0, FREE_CHANNELS)
     .map(([id]) => id);
+
+// In whole percent, rounded down, or 0 if the prices do not show one.
+export function yearlySavingOf(products) {
+  const [monthly, yearly] = ['monthly', 'yearly'].map(
+    (id) => products.find((product) => product.id === id)?.amount,
+  );
+  return monthly && yearly ? Math.max(0, Math.floor(100 - (100 * yearly) / (12 * monthly))) : 0;
+}

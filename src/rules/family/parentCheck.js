@@ -1,4 +1,4 @@
-import { LOCK_OUT_MS, PIN_MAX, PIN_MIN, SUM_MAX, SUM_MIN, TRIES_BEFORE_WAIT } from '../config/limits';
+import { LOCK_OUT_MS, PIN_MAX, PIN_MIN, SUM_MAX, SUM_MIN, TRIES_BEFORE_WAIT } from '../../config/limits';
 
 export const NO_TRIES = { wrong: 0, waitMs: 0 };
 
