@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const keyValueService = {
   keys: () => AsyncStorage.getAllKeys(),
+  // Unlike multiGet, this is never sent together with other reads, so their failure is not its own.
+  get: async (key) => (await AsyncStorage.getItem(key)) ?? undefined,
   async getMany(keys) {
     // Android answers in its own order.
     const found = new Map(await AsyncStorage.multiGet(keys));

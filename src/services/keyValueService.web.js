@@ -1,10 +1,11 @@
-import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+import { createStore, delMany, get, getMany, keys, setMany } from 'idb-keyval';
 
 const NAME = 'channel-feed-reader';
 const database = createStore(NAME, 'values');
 
 export const keyValueService = {
   keys: () => keys(database),
+  get: (name) => get(name, database),
   getMany: (names) => getMany(names, database),
   setMany: (entries) => setMany(entries, database),
   removeMany: (names) => delMany(names, database),

@@ -10,18 +10,28 @@ async function openDrive() {
   return drive;
 }
 
+// A file that is not downloaded yet has a placeholder in its stead.
+const placeholderOf = (name) => `.${name}.icloud`;
+const PLACEHOLDER = /^\.(.+)\.icloud$/;
+
 export const syncFolderService = {
   kind: 'iCloud',
   choose: async () => 'iCloud',
+  isOnDevice: () => false,
+  async list() {
+    const cloud = await openDrive();
+    const names = (await cloud.exists('/')) ? await cloud.readdir('/') : [];
+    return names.map((name) => name.replace(PLACEHOLDER, '$1'));
+  },
   async read(folder, name) {
     const cloud = await openDrive();
-    // Asks for the newest copy, and fails for a file that iCloud has never seen.
-    await cloud.triggerSync(`/${name}`).catch(noop);
+    // Asks for the newest copy, and fails for a name that iCloud has never seen.
+    for (const asked of [name, placeholderOf(name)]) await cloud.triggerSync(`/${asked}`).catch(noop);
     if (await cloud.exists(`/${name}`)) return cloud.readFile(`/${name}`);
-    // A file that is not downloaded yet has a placeholder, and must not be taken for a missing one.
-    if (await cloud.exists(`/.${name}.icloud`)) throw new Problem('syncDownloading');
+    if (await cloud.exists(`/${placeholderOf(name)}`)) throw new Problem('syncDownloading');
     return null;
   },
+  remove: async (folder, name) => (await openDrive()).unlink(`/${name}`),
   async write(folder, name, text) {
     const cloud = await openDrive();
     if (!(await cloud.exists('/'))) await cloud.mkdir('/');

@@ -22,6 +22,9 @@ export const syncFolderService = {
     await set('folder', folder, database);
     return folder.name || '/';
   },
+  isOnDevice: () => false,
+  list: async () => Array.fromAsync((await openFolder()).keys()),
+  remove: async (folderName, name) => (await openFolder()).removeEntry(name),
   async read(folderName, name) {
     const folder = await openFolder();
     try {

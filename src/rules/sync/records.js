@@ -1,17 +1,25 @@
-import { CHANNEL_SHARDS, MARK_SHARDS } from '../config/limits';
-import { CHANNEL_ID, VIDEO_ID } from '../config/platform';
-import { isFlag, isNumber, isText, matching, optional, shape } from '../utils/shape';
-import { hashOf } from '../utils/text';
+import { CHANNEL_SHARDS, MARK_SHARDS, USAGE_SHARDS } from '../../config/limits';
+import { CHANNEL_ID, VIDEO_ID } from '../../config/platform';
+import { hashOf } from '../../utils/text';
+import { isFlag, isNumber, isText, listOf, mapOf, matching, optional, shape } from '../../utils/validators';
 
 const ID = /^[\w-]{1,64}$/;
 const videoNote = { at: isNumber, title: isText, channelId: matching(CHANNEL_ID), publishedAt: isNumber };
+
+const isWatchedPart = shape({ ...videoNote, sec: isNumber });
 
 // All the records of one video share a shard, so a mark and its position reset are one write.
 const kind = (subject, shelf, shards, fields) => ({ subject, shelf, shards, hasFields: shape(fields) });
 const KINDS = new Map([
   [
     'profile',
-    kind(/^$/, 'profile', 1, { name: isText, avatarColor: isText, isKid: isFlag, createdAt: isNumber }),
+    kind(/^$/, 'profile', 1, {
+      name: isText,
+      avatarColor: isText,
+      isKid: isFlag,
+      createdAt: isNumber,
+      movedFrom: optional(listOf(isText)),
+    }),
   ],
   ['preference', kind(ID, 'profile', 1, {})],
   [
@@ -29,11 +37,18 @@ const KINDS = new Map([
   ['position', kind(VIDEO_ID, 'marks', MARK_SHARDS, { sec: isNumber })],
   ['later', kind(VIDEO_ID, 'marks', MARK_SHARDS, videoNote)],
   ['opened', kind(VIDEO_ID, 'marks', MARK_SHARDS, videoNote)],
+  ['blocked', kind(VIDEO_ID, 'blocks', CHANNEL_SHARDS, videoNote)],
+  ['muted', kind(ID, 'profile', 1, { text: isText })],
+  ['usage', kind(ID, 'usage', USAGE_SHARDS, { day: isNumber, sec: isNumber, videos: mapOf(isWatchedPart) })],
 ]);
 export const RECORD_KINDS = [...KINDS.keys()];
 
 export const recordIdOf = ({ kind: name, profileId, subject }) =>
   subject ? `${name}/${profileId}/${subject}` : `${name}/${profileId}`;
+
+export const profileRecordId = (profileId) => recordIdOf({ kind: 'profile', profileId });
+
+export const isProfileRecord = ({ recordId }) => recordId.startsWith('profile/');
 
 export function addressOf(recordId) {
   const [name, profileId = '', subject = ''] = recordId.split('/');
@@ -47,7 +62,19 @@ export function shardOf({ kind: name, profileId, subject }) {
   return `records/${profileId}/${shelf}/${hashOf(subject) % shards}`;
 }
 
-const hasEnvelope = shape({ recordId: isText, modifiedAt: isNumber, deleted: isFlag });
+const areStamps = shape({
+  at: isNumber,
+  made: isNumber,
+  edited: optional(mapOf(isNumber)),
+  removed: optional(isNumber),
+  undone: optional(listOf(isNumber)),
+});
+const hasEnvelope = shape({
+  recordId: isText,
+  modifiedAt: isNumber,
+  deleted: isFlag,
+  stamps: optional(areStamps),
+});
 
 // A record of a kind that this version does not know is valid, and is passed along untouched.
 export function isValidRecord(record) {
@@ -60,17 +87,4 @@ export function isValidRecord(record) {
     known.subject.test(address.subject) &&
     recordIdOf(address) === record.recordId;
   return isAddressed && (record.deleted || known.hasFields(record));
-}
-
-// The next version of a record; null fields delete it. It is stamped after the version that it replaces,
-// so a wrong clock cannot freeze it. `queued` says that sync has yet to see it, and whether it saw an earlier one.
-export function revise(previous, edit, now) {
-  const isLive = previous && !previous.deleted;
-  const envelope = {
-    recordId: recordIdOf(edit),
-    modifiedAt: previous ? Math.max(now, previous.modifiedAt + 1) : edit.isDefault ? 0 : now,
-    deleted: !edit.fields,
-    queued: isLive && previous.queued !== 'new' ? 'edit' : 'new',
-  };
-  return edit.fields ? { ...(isLive ? previous : {}), ...edit.fields, ...envelope } : envelope;
 }

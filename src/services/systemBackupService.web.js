@@ -1,0 +1,2 @@
+// Nothing backs a browser up.
+export const systemBackupService = null;
