@@ -7,7 +7,9 @@ import { useAppValue } from './appContext';
 const LookContext = createContext(paletteFor('light', ACCENT_NAMES[0]));
 
 export function LookProvider({ children }) {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const choice = useAppValue((app) => app.appearance.get());
+  const scheme = choice === 'system' ? system : choice;
   const accent = useAppValue((app) => app.profiles.preferences().accent);
   const colors = useMemo(() => paletteFor(scheme, accent), [scheme, accent]);
   return <LookContext value={colors}>{children}</LookContext>;

@@ -32,7 +32,7 @@ export const Fault = ({ text, ...props }) =>
 export function Field({ label, error, children, onChangeText, ...props }) {
   const styles = useStyles();
   const colors = useColors();
-  const { pass } = useApp();
+  const { parentSession } = useApp();
   return (
     <View style={styles.field}>
       <Txt kind="note" tone="secondary">
@@ -47,7 +47,7 @@ export function Field({ label, error, children, onChangeText, ...props }) {
           autoComplete="off"
           {...props}
           onChangeText={(text) => {
-            pass.touch();
+            parentSession.touch();
             onChangeText(text);
           }}
           style={styles.input}

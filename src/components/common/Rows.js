@@ -103,6 +103,13 @@ export function ToggleRow({ isOn, onChange, ...props }) {
     </View>
   );
   return (
-    <Row role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} trailing={track} {...props} />
+    <Row
+      role="switch"
+      isRepeatable
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={track}
+      {...props}
+    />
   );
 }

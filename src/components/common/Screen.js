@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, READING_WIDTH } from '../../config/theme';
+import { CHILD_TARGET, GUTTER, READING_WIDTH } from '../../config/theme';
+import { useAppValue } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
 import { IconButton } from './Button';
 import { Txt } from './Txt';
@@ -19,7 +19,16 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: 8,
   },
   back: { marginLeft: -12 },
+  large: { width: CHILD_TARGET, height: CHILD_TARGET },
   title: { flex: 1 },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  footerContent: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
   content: {
     flexGrow: 1,
     width: '100%',
@@ -39,29 +48,33 @@ export function HeaderBar({ children }) {
   );
 }
 
-// The second tap of a double tap would otherwise go on to leave the tab.
 function BackButton({ onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // A child who cannot read, and has found the parent check, needs a way back that is as large as their others.
+  const isLarge = useAppValue(
+    ({ access, parentSession }) => access.usesPictures() && !parentSession.isOpen(),
+  );
   return (
     <IconButton
       testID="back"
       icon="chevron-back"
       label={t('common.back')}
-      onPress={() => navigation.isFocused() && onPress()}
-      style={styles.back}
+      onPress={onPress}
+      size={isLarge ? 34 : undefined}
+      style={[styles.back, isLarge && styles.large]}
     />
   );
 }
 
 // A header over content that scrolls clear of the keyboard. A screen that brings its own list is `isBare`.
-export function Screen({ title, onBack, actions, isBare, testID, children }) {
+export function Screen({ title, onBack, leading, actions, footer, isBare, testID, children }) {
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
       <HeaderBar>
         {onBack && <BackButton onPress={onBack} />}
+        {leading}
         <Txt kind="heading" role="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Txt>
@@ -73,6 +86,11 @@ export function Screen({ title, onBack, actions, isBare, testID, children }) {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+      )}
+      {footer && (
+        <View style={styles.footer}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
       )}
     </KeyboardAvoidingView>
   );

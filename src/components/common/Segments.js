@@ -13,9 +13,10 @@ export function Segments({ options, value, onChange }) {
   const styles = useStyles();
   return (
     <View style={styles.bar} role="tablist">
-      {options.map(({ id, title }) => (
+      {options.map(({ id, title, testID }) => (
         <Tap
           key={id}
+          testID={testID}
           role="tab"
           aria-selected={id === value}
           onPress={() => onChange(id)}

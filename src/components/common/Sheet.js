@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, READING_WIDTH } from '../../config/theme';
 import { useApp } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
 import { useBack } from '../../context/useBack';
+import { useTapGuard } from '../../context/useTapGuard';
 import { Icon } from './Icon';
 import { Row } from './Rows';
 import { Txt } from './Txt';
@@ -18,6 +20,13 @@ const useStyles = makeStyles((colors) => ({
   handle: { height: 20, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
   title: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  heading: {
+    marginTop: 4,
+    paddingTop: 12,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));
 
 // The library's own handle and background announce themselves as sliders, in English.
@@ -31,20 +40,46 @@ function Handle() {
   );
 }
 
-// A list of choices. Each option is a Row's props, and may be `isSelected`.
+// A Row's props, which may be `isSelected`, or a `heading` for the options after it.
+function Option({ heading, isSelected, onPress, ...row }) {
+  const styles = useStyles();
+  const { overlay } = useApp();
+  if (heading)
+    return (
+      <Txt kind="strong" tone="secondary" role="heading" style={styles.heading}>
+        {heading}
+      </Txt>
+    );
+  function choose() {
+    overlay.closePrompts();
+    onPress();
+  }
+  return (
+    <Row
+      {...row}
+      {...(isSelected !== undefined && { role: 'radio', 'aria-checked': isSelected })}
+      trailing={isSelected ? <Icon name="checkmark" tone="accent" /> : null}
+      onPress={onPress && choose}
+    />
+  );
+}
+
 export function Sheet({ title, options }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { overlay } = useApp();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const guarded = useTapGuard();
+  // The sheet makes no room for a keyboard that it did not open.
+  useEffect(() => Keyboard.dismiss(), []);
   useBack(true, overlay.closePrompts);
   return (
     <View style={StyleSheet.absoluteFill} role="dialog" aria-label={title} aria-modal>
       <Pressable
         role="button"
         aria-label={t('common.close')}
-        onPress={overlay.closePrompts}
+        onPress={guarded(overlay.closePrompts)}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <BottomSheet
@@ -64,17 +99,8 @@ export function Sheet({ title, options }) {
           <Txt kind="title" tone="secondary" role="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Txt>
-          {options.filter(Boolean).map(({ isSelected, onPress, ...option }, index) => (
-            <Row
-              key={index}
-              {...option}
-              {...(isSelected !== undefined && { role: 'radio', 'aria-checked': isSelected })}
-              trailing={isSelected ? <Icon name="checkmark" tone="accent" /> : null}
-              onPress={() => {
-                overlay.closePrompts();
-                onPress();
-              }}
-            />
+          {options.filter(Boolean).map((option, index) => (
+            <Option key={index} {...option} />
           ))}
         </BottomSheetScrollView>
       </BottomSheet>

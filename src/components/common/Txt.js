@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTones } from '../../context/look';
 
@@ -10,12 +11,12 @@ const KINDS = StyleSheet.create({
   note: { fontSize: 14, lineHeight: 20 },
   strong: { fontSize: 12, fontWeight: '600' },
   small: { fontSize: 12 },
-  caption: { fontSize: 10, fontWeight: '500' },
+  caption: { fontSize: 11, fontWeight: '500' },
   centered: { textAlign: 'center' },
 });
 
 // `tone` is the name of a theme colour.
-export function Txt({ kind = 'body', tone = 'text', isCentered, style, ...props }) {
+export const Txt = memo(function Txt({ kind = 'body', tone = 'text', isCentered, style, ...props }) {
   const tones = useTones();
   return <Text {...props} style={[KINDS[kind], tones[tone], isCentered && KINDS.centered, style]} />;
-}
+});

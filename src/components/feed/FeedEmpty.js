@@ -1,15 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useApp, useAppState } from '../../context/appContext';
+import { ChannelPictures } from '../child/ChannelPictures';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { showDoubts } from './doubtSheet';
 
 const ICONS = {
   noChannels: 'tv-outline',
   noMatch: 'search-outline',
   later: 'bookmark-outline',
+  folder: 'folder-open-outline',
+  channel: 'film-outline',
+  hidden: 'eye-outline',
   history: 'time-outline',
-  couldNotRefresh: 'cloud-offline-outline',
+  inDoubt: 'help-circle-outline',
   noVideos: 'film-outline',
   quiet: 'moon-outline',
   caughtUp: 'checkmark-done-circle-outline',
@@ -18,13 +23,17 @@ const ICONS = {
 export function FeedEmpty() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { feed, refresh, search } = useApp();
-  const { reason, inAll, isKid } = useAppState((app) => ({
+  const app = useApp();
+  const { feed, refresh, search } = app;
+  const { reason, inAll, isKid, inDoubt } = useAppState(() => ({
+    inDoubt: app.doubts.list().length,
     reason: feed.emptyReason(),
-    inAll: feed.emptyReason() === 'noMatch' ? feed.matchesInAll() : 0,
-    isKid: !app.isAdult(),
+    inAll: feed.emptyReason() === 'noMatch' ? feed.matchesOnlyInAll() : 0,
+    isKid: app.profiles.isChild(),
   }));
   if (!reason) return null;
+  if (isKid && feed.view() === 'unwatched' && ['caughtUp', 'quiet', 'inDoubt'].includes(reason))
+    return <ChannelPictures title={t(`empty.${reason}.title`)} />;
 
   const seeAll = (title) => ({ title, onPress: () => feed.setView('all') });
   const tryAgain = { title: t('feed.refresh'), onPress: () => refresh.run({ isManual: true }) };
@@ -33,8 +42,14 @@ export function FeedEmpty() {
     noMatch: inAll
       ? seeAll(t('empty.matchesInAll', { count: inAll }))
       : { title: t('feed.clearSearch'), onPress: search.close },
-    couldNotRefresh: tryAgain,
+    inDoubt: inDoubt > 0 && {
+      testID: 'feed-incomplete',
+      kind: 'secondary',
+      title: t('doubt.count', { count: inDoubt }),
+      onPress: () => showDoubts(app, t, navigation),
+    },
     noVideos: tryAgain,
+    folder: { title: t('empty.allFolders'), onPress: () => feed.setFolder(null) },
     quiet: seeAll(t('empty.seeAll')),
     caughtUp: { ...seeAll(t('empty.seeAll')), kind: 'secondary' },
   }[reason];

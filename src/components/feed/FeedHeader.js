@@ -4,22 +4,27 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useAppState, useAppValue } from '../../context/appContext';
 import { makeStyles } from '../../context/look';
-import { CHOICES } from '../../rules/preferences';
+import { CHOICES } from '../../rules/family/preferences';
 import { IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { HeaderBar } from '../common/Screen';
 import { Tap } from '../common/Tap';
 import { Txt } from '../common/Txt';
+import { ActiveProfile } from '../parent/ActiveProfile';
+import { FeedTools } from './FeedTools';
+import { FolderChips } from './FolderChips';
 
 const VIEW_ICONS = {
   unwatched: 'ellipse-outline',
   later: 'bookmark-outline',
   history: 'time-outline',
   all: 'albums-outline',
+  hidden: 'eye-off-outline',
 };
 
 const useStyles = makeStyles((colors) => ({
   start: { flex: 1, flexDirection: 'row' },
+  narrowStart: { flexDirection: 'row', marginRight: 6 },
   pill: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -38,12 +43,12 @@ const useStyles = makeStyles((colors) => ({
 function ViewPicker() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { feed, firstScreen, overlay } = useApp();
+  const { feed, firstScreen, overlay, views } = useApp();
   const { view, count } = useAppState(() => ({ view: feed.view(), count: firstScreen.countOf(feed.view()) }));
   const choose = () =>
     overlay.showSheet({
       title: t('view.title'),
-      options: CHOICES.defaultView.map((name) => ({
+      options: [...CHOICES.defaultView, ...(views.hidden().length ? ['hidden'] : [])].map((name) => ({
         testID: `view-${name}`,
         icon: VIEW_ICONS[name],
         title: t(`view.${name}`),
@@ -96,26 +101,20 @@ export function AddButton() {
   );
 }
 
-export function FeedHeader() {
+// With `hasTools` it holds the folders and the search field too, where there is no height for rows of their own.
+export function FeedHeader({ hasTools }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { feed, refresh } = useApp();
+  const { refresh } = useApp();
   const isRunning = useAppValue(() => refresh.store.getState().isRunning);
-  const sort = useAppValue(({ profiles }) => feed.isArrangeable() && profiles.preferences().sort);
   return (
     <HeaderBar>
-      <View style={styles.start}>
+      <ActiveProfile />
+      <View style={hasTools ? styles.narrowStart : styles.start}>
         <ViewPicker />
       </View>
-      {sort && (
-        <IconButton
-          testID="feed-sort"
-          icon={sort === 'newest' ? 'arrow-down' : 'arrow-up'}
-          caption={t(`feed.${sort}`)}
-          label={t('feed.sortIs', { sort: t(`sort.${sort}`) })}
-          onPress={() => feed.arrange('sort', sort === 'newest' ? 'oldest' : 'newest')}
-        />
-      )}
+      {hasTools && <FolderChips isInHeader />}
+      {hasTools && <FeedTools isInHeader />}
       <IconButton
         testID="feed-refresh"
         icon={isRunning ? 'hourglass-outline' : 'refresh'}

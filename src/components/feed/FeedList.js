@@ -4,8 +4,10 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import { useApp, useAppValue } from '../../context/appContext';
 import { useColors } from '../../context/look';
+import { useIsShortWindow } from '../../context/useIsShortWindow';
 import { FeedEmpty } from './FeedEmpty';
 import { GroupHeader } from './GroupHeader';
+import { LoadOlder } from './LoadOlder';
 import { VideoCard } from './VideoCard';
 
 // The list holds its first visible item still when others come and go. At the top that item is this gap,
@@ -13,9 +15,11 @@ import { VideoCard } from './VideoCard';
 const GAP = { id: 'gap', isGap: true };
 const GAP_HEIGHT = 6;
 // The list lays out all that it is given after every change, so it is given more only as it is scrolled.
-const BATCH = 300;
+const BATCH = 100;
 const DRAW_AHEAD = 120;
-const CELL_WIDTH = { rows: 460, grid: 170, large: 420 };
+// Otherwise the first screen is drawn two rows at a time, and laid out after each two.
+const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
+const CELL_WIDTH = { rows: 460, compact: 460, grid: 170, large: 420 };
 
 const styles = StyleSheet.create({
   gap: { height: GAP_HEIGHT },
@@ -35,7 +39,9 @@ export function FeedList({ width }) {
   const colors = useColors();
   const items = useAppValue(({ feed }) => feed.items());
   const jump = useAppValue(({ feed }) => feed.store.getState().jump);
-  const layout = useAppValue(({ profiles }) => profiles.preferences().layout);
+  const chosen = useAppValue(({ profiles }) => profiles.preferences().layout);
+  const layout = useIsShortWindow() && chosen === 'rows' ? 'compact' : chosen;
+  const view = useAppValue(app.feed.view);
   const isLoaded = useAppValue(({ videos }) => videos.store.getState().isLoaded);
   const [isPulled, setPulled] = useState(false);
   const [reach, setReach] = useState({ jump, count: BATCH });
@@ -62,7 +68,7 @@ export function FeedList({ width }) {
   const onReshape = useEffectEvent(keepPlace);
   useEffect(() => {
     place.current.id = null;
-    app.feed.setScrolled(Boolean(jump?.id));
+    app.feed.setScrolledTo(jump?.id ?? null);
     onJump(jump?.id);
   }, [app, jump]);
   // Rotating, opening the Player beside the list and changing the layout all change the rows' heights.
@@ -74,7 +80,7 @@ export function FeedList({ width }) {
     if (place.current.isHeld) return;
     const isScrolled = nativeEvent.contentOffset.y >= GAP_HEIGHT;
     place.current.id = isScrolled ? data[list.current?.getFirstVisibleIndex()]?.id : null;
-    app.feed.setScrolled(isScrolled);
+    app.feed.setScrolledTo(place.current.id);
   }
 
   function pull() {
@@ -89,10 +95,10 @@ export function FeedList({ width }) {
       return item.isHeader ? (
         <GroupHeader group={item} hasCount={isLoaded} />
       ) : (
-        <VideoCard video={item} layout={layout} />
+        <VideoCard video={item} layout={layout} isHistory={view === 'history'} />
       );
     },
-    [layout, isLoaded],
+    [layout, isLoaded, view],
   );
 
   return (
@@ -109,6 +115,7 @@ export function FeedList({ width }) {
       overrideItemLayout={spanOf}
       contentContainerStyle={styles.content}
       ListEmptyComponent={FeedEmpty}
+      ListFooterComponent={view === 'channel' ? LoadOlder : null}
       onLoad={() => {
         // The list calls this just before its frame is painted.
         app.services.clock.after(0, app.noteDrawn);
@@ -118,6 +125,7 @@ export function FeedList({ width }) {
       onEndReached={() => count < items.length && setReach({ jump, count: count * 2 })}
       onEndReachedThreshold={5}
       drawDistance={DRAW_AHEAD}
+      overrideProps={WHOLE_SCREEN_AT_ONCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={

@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GUTTER, SPLIT_MIN_WIDTH } from '../../config/theme';
 import { useApp, useAppValue } from '../../context/appContext';
-import { Banner } from '../common/Banner';
+import { useIsShortWindow } from '../../context/useIsShortWindow';
+import { ChannelHeader } from '../channels/ChannelHeader';
+import { TimeLeft } from '../child/TimeLeft';
 import { Button } from '../common/Button';
 import { FeedHeader } from './FeedHeader';
 import { FeedList } from './FeedList';
 import { FeedTools } from './FeedTools';
+import { FolderChips } from './FolderChips';
+import { ListLine } from './ListLine';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  timeLeft: { marginHorizontal: GUTTER },
   pillPlace: {
     position: 'absolute',
     top: 8,
@@ -38,25 +44,22 @@ function NewPill() {
   );
 }
 
-// Under the list, so that its coming and going moves no row.
-function FeedBanner() {
-  const { t } = useTranslation();
-  const trouble = useAppValue(({ presence, refresh }) =>
-    presence.get().isOnline ? refresh.store.getState().trouble : 'offline',
-  );
+export function FeedPane({ width }) {
+  const isChannel = useAppValue(({ feed }) => feed.view() === 'channel');
+  // The Player shows a child's time itself.
+  const isPlaying = useAppValue(({ player }) => Boolean(player.store.getState().playSession));
+  const isOneBar = useIsShortWindow() && width >= SPLIT_MIN_WIDTH;
   return (
-    trouble && <Banner testID="feed-banner" icon="cloud-offline-outline" text={t(`banner.${trouble}`)} />
+    <>
+      {isChannel ? <ChannelHeader /> : <FeedHeader hasTools={isOneBar} />}
+      {!isChannel && !isOneBar && <FeedTools />}
+      {!isChannel && !isOneBar && <FolderChips />}
+      {!isPlaying && <TimeLeft style={styles.timeLeft} />}
+      <ListLine />
+      <View style={styles.fill}>
+        <FeedList width={width} />
+        <NewPill />
+      </View>
+    </>
   );
 }
-
-export const FeedPane = ({ width }) => (
-  <>
-    <FeedHeader />
-    <FeedTools />
-    <View style={styles.fill}>
-      <FeedList width={width} />
-      <NewPill />
-    </View>
-    <FeedBanner />
-  </>
-);

@@ -1,110 +1,82 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { GUTTER, TARGET } from '../../config/theme';
-import { useApp, useAppState, useAppValue } from '../../context/appContext';
-import { makeStyles, useColors } from '../../context/look';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER } from '../../config/theme';
+import { useApp, useAppValue } from '../../context/appContext';
 import { IconButton } from '../common/Button';
 import { choiceSheet } from '../common/choiceSheet';
-import { Icon } from '../common/Icon';
+import { SearchBox } from '../common/SearchBox';
 
 const LAYOUT_ICONS = { rows: 'list-outline', grid: 'grid-outline', large: 'image-outline' };
 
-const useStyles = makeStyles((colors) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingLeft: GUTTER,
-    paddingRight: 8,
-    paddingTop: 8,
-    paddingBottom: 2,
-  },
-  field: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: 4,
-    paddingLeft: 12,
-    borderRadius: 12,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TARGET,
-    paddingHorizontal: 8,
-    marginLeft: 4,
-    borderRadius: 12,
-    fontSize: 16,
-    color: colors.text,
-  },
-}));
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  alone: { paddingLeft: GUTTER, paddingRight: 8, paddingTop: 8, paddingBottom: 2 },
+  field: { flex: 1, marginRight: 4 },
+  fieldInHeader: { width: 170, marginHorizontal: 4 },
+});
 
-function SearchField() {
-  const styles = useStyles();
-  const colors = useColors();
+function SearchField({ style }) {
   const { t } = useTranslation();
   const { feed, search } = useApp();
   const query = useAppValue(() => search.store.getState().query);
   return (
-    <View style={styles.field}>
-      <Icon name="search" size={18} tone="secondary" />
-      <TextInput
-        testID="feed-search"
-        aria-label={t('feed.search')}
-        placeholder={t('feed.search')}
-        placeholderTextColor={colors.secondary}
-        keyboardAppearance={colors.scheme}
-        value={query}
-        onChangeText={feed.type}
-        onFocus={search.renew}
-        onBlur={search.release}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.input}
-      />
-      {query ? (
-        <IconButton
-          icon="close-circle"
-          size={18}
-          tone="secondary"
-          label={t('feed.clearSearch')}
-          onPress={search.close}
-        />
-      ) : null}
-    </View>
+    <SearchBox
+      testID="feed-search"
+      label={t('feed.search')}
+      value={query}
+      onChangeText={feed.type}
+      onClear={search.close}
+      onFocus={search.readAhead}
+      onBlur={search.release}
+      style={style}
+    />
   );
 }
 
-export function FeedTools() {
-  const styles = useStyles();
+export function FeedTools({ isInHeader }) {
   const { t } = useTranslation();
-  const { feed, overlay } = useApp();
-  const state = useAppState(({ profiles }) => ({
-    ...profiles.preferences(),
-    isArrangeable: feed.isArrangeable(),
-  }));
-  const chooser = (name) => () =>
-    overlay.showSheet(choiceSheet(t, name, state[name], (value) => feed.arrange(name, value)));
+  const { feed, overlay, profiles } = useApp();
+  const { sort, grouping, layout } = useAppValue(profiles.preferences);
+  const isArrangeable = useAppValue(feed.isArrangeable);
+  const sheetFor = (name, current) => choiceSheet(t, name, current, (value) => feed.arrange(name, value));
+
+  function chooseGrouping() {
+    const sheet = sheetFor('grouping', grouping);
+    const collapses = feed.hasOpenGroup();
+    const all = feed.isGrouped() && {
+      testID: 'groups-all',
+      icon: collapses ? 'chevron-collapse-outline' : 'chevron-expand-outline',
+      title: t(collapses ? 'feed.collapseAll' : 'feed.expandAll'),
+      onPress: () => feed.collapseAll(collapses),
+    };
+    overlay.showSheet({ ...sheet, options: [...sheet.options, all] });
+  }
+
   return (
-    <View style={styles.bar}>
-      <SearchField />
-      {state.isArrangeable && (
-        <IconButton
-          testID="feed-grouping"
-          icon={state.grouping === 'none' ? 'layers-outline' : 'layers'}
-          caption={t('feed.group')}
-          onPress={chooser('grouping')}
-        />
+    <View style={[styles.bar, !isInHeader && styles.alone]}>
+      <SearchField style={isInHeader ? styles.fieldInHeader : styles.field} />
+      {isArrangeable && (
+        <>
+          <IconButton
+            testID="feed-sort"
+            icon={sort === 'newest' ? 'arrow-down' : 'arrow-up'}
+            caption={t(`feed.${sort}`)}
+            label={t('feed.sortIs', { sort: t(`sort.${sort}`) })}
+            onPress={() => feed.arrange('sort', sort === 'newest' ? 'oldest' : 'newest')}
+          />
+          <IconButton
+            testID="feed-grouping"
+            icon={grouping === 'none' ? 'layers-outline' : 'layers'}
+            caption={t('feed.group')}
+            onPress={chooseGrouping}
+          />
+        </>
       )}
       <IconButton
         testID="feed-layout"
-        icon={LAYOUT_ICONS[state.layout]}
+        icon={LAYOUT_ICONS[layout]}
         caption={t('preference.layout')}
-        onPress={chooser('layout')}
+        onPress={() => overlay.showSheet(sheetFor('layout', layout))}
       />
     </View>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useApp } from '../../context/appContext';
+import { useApp, useAppValue } from '../../context/appContext';
 import { IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Tap } from '../common/Tap';
 import { Txt } from '../common/Txt';
-import { showGroupMenu } from './videoActions';
+import { showGroupMenu } from './videoMenus';
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingHorizontal: 5 },
@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
 export function GroupHeader({ group, hasCount }) {
   const { t } = useTranslation();
   const app = useApp();
+  const canMark = useAppValue(({ profiles }) => !profiles.isChild());
   const name = group.name || t('folder.none');
   return (
     <View style={styles.header}>
@@ -35,12 +36,14 @@ export function GroupHeader({ group, hasCount }) {
           </Txt>
         )}
       </Tap>
-      <IconButton
-        icon="checkmark-done-outline"
-        size={20}
-        label={t('video.menu', { title: name })}
-        onPress={() => showGroupMenu(app, t, group, name)}
-      />
+      {canMark && (
+        <IconButton
+          icon="checkmark-done-outline"
+          size={20}
+          label={t('video.menu', { title: name })}
+          onPress={() => showGroupMenu(app, t, group, name)}
+        />
+      )}
     </View>
   );
 }

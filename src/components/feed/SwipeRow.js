@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, memo, useContext, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,9 +11,12 @@ const STARTS_AT = 20;
 const ACTS_AT = 56;
 const REACH = 110;
 const RETURN_MS = 140;
+const MARGIN = 5;
 
 const useStyles = makeStyles((colors) => ({
+  card: { margin: MARGIN, borderRadius: 12, backgroundColor: colors.surface, boxShadow: colors.shadow },
   under: {
+    margin: MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -23,29 +26,14 @@ const useStyles = makeStyles((colors) => ({
   },
 }));
 
-// A swipe to the right runs `start`, one to the left `end`, and the row slides back. Gesture Handler's Swipeable
-// would cost several times as much for every row drawn. `children` is told when a swipe is under way, because in
-// a browser one also ends in a press.
-export function SwipeRow({ start, end, children }) {
+// The card's content reaches it by context. So when the list uses a row again for another video, the gesture and
+// the animation, which are dear to set up, are left as they are.
+const ContentContext = createContext(null);
+const Content = () => useContext(ContentContext);
+
+const SlidingCard = memo(function SlidingCard({ setSwiping, setReleased }) {
   const styles = useStyles();
-  const { services } = useApp();
   const offset = useSharedValue(0);
-  const [isSwiping, setSwiping] = useState(false);
-  const [released, setReleased] = useState(null);
-  const actions = useRef(null);
-
-  useEffect(() => {
-    actions.current = { start, end };
-  });
-  useEffect(() => {
-    if (!released) return undefined;
-    if (Math.abs(released.distance) >= ACTS_AT) {
-      services.device.tick();
-      actions.current[released.distance > 0 ? 'start' : 'end'].onPress();
-    }
-    return services.clock.after(RETURN_MS, () => setSwiping(false));
-  }, [released, services]);
-
   const pan = useMemo(
     () =>
       Gesture.Pan()
@@ -57,21 +45,46 @@ export function SwipeRow({ start, end, children }) {
           offset.set(withTiming(0, { duration: RETURN_MS }));
           scheduleOnRN(setReleased, { distance: isComplete ? translationX : 0 });
         }),
-    [offset],
+    [offset, setSwiping, setReleased],
   );
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View style={[styles.card, slide]}>
+        <Content />
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
+// A swipe to the right runs `start`, one to the left `end`, and the card slides back. Gesture Handler's Swipeable
+// would cost several times as much for every row drawn. `children` is told when a swipe is under way, because in
+// a browser one also ends in a press.
+export function SwipeRow({ start, end, children }) {
+  const styles = useStyles();
+  const { services } = useApp();
+  const [isSwiping, setSwiping] = useState(false);
+  const [released, setReleased] = useState(null);
+
+  const act = useEffectEvent((distance) => (distance > 0 ? start : end).onPress());
+  useEffect(() => {
+    if (!released) return undefined;
+    if (Math.abs(released.distance) >= ACTS_AT) {
+      services.device.tick();
+      act(released.distance);
+    }
+    return services.clock.after(RETURN_MS, () => setSwiping(false));
+  }, [released, services]);
 
   return (
-    <View>
+    <ContentContext value={children(isSwiping)}>
       {isSwiping && (
         <View style={[StyleSheet.absoluteFill, styles.under]} aria-hidden>
           <Icon name={start.icon} size={26} tone="onAccent" />
           <Icon name={end.icon} size={26} tone="onAccent" />
         </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={slide}>{children(isSwiping)}</Animated.View>
-      </GestureDetector>
-    </View>
+      <SlidingCard setSwiping={setSwiping} setReleased={setReleased} />
+    </ContentContext>
   );
 }

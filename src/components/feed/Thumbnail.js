@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { thumbnailUrl } from '../../config/platform';
 import { makeStyles } from '../../context/look';
-import { isShort } from '../../rules/videos';
+import { isShort } from '../../rules/feed/videos';
 import { formatClock } from '../../utils/format';
+import { Picture } from '../common/Picture';
 import { Txt } from '../common/Txt';
 
 const useStyles = makeStyles((colors) => ({
@@ -29,23 +29,18 @@ const useStyles = makeStyles((colors) => ({
   progress: { height: 4, backgroundColor: colors.progress },
 }));
 
-export function Thumbnail({ video, positionSec = 0, isLarge, hasBadge = true, style }) {
+export function Thumbnail({ video, positionSec = 0, status, isLarge, hasBadge = true, style }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { durationSec } = video;
   const badge = [
     video.isMembersOnly && t('video.members'),
     isShort(video) && t('video.short'),
-    durationSec && formatClock(durationSec),
+    status ? t(`video.${status}`) : durationSec && formatClock(durationSec),
   ].filter(Boolean);
   return (
     <View style={[styles.frame, style]}>
-      <Image
-        source={video.thumbnailUrl || thumbnailUrl(video.id, isLarge)}
-        recyclingKey={video.id}
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
+      <Picture url={video.thumbnailUrl || thumbnailUrl(video.id, isLarge)} />
       {hasBadge && badge.length > 0 && (
         <Txt kind="strong" tone="onVideo" maxFontSizeMultiplier={1.3} style={styles.badge}>
           {badge.join(' · ')}

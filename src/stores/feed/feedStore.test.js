@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
-import { channelIdOf } from '../../dev/standIn/channels';
-import { createPhone, idsOf, NOW, phoneFollowing, settle } from '../../test/phone';
-import { DAY_MS, HOUR_MS } from '../config/limits';
+import range from 'lodash/range';
+import { channelIdOf } from '../../../dev/standIn/channels';
+import { createPhone, idsOf, NOW, phoneFollowing, settle } from '../../../test/phone';
+import { DAY_MS, HOUR_MS } from '../../config/limits';
 
 const upload = (phone, handle, id, publishedAt, more) =>
   phone.standIn
@@ -28,8 +29,8 @@ test('Shorts and members-only videos are hidden in every view until the profile 
   phone.standIn.video('slowloaf003').isVertical = true;
   await phone.follow('slowloaf');
   const { app } = phone;
-  app.player.open(phone.video('slowloaf003'));
   phone.standIn.video('slowloaf003').durationSec = 60;
+  app.player.open(phone.video('slowloaf003'));
   phone.play(60, 0, 1);
   await settle();
   app.marks.toggleLater(phone.video('slowloaf002'));
@@ -108,17 +109,86 @@ test.each([
   ['bench notes', ['benchnot000', 'benchnot001', 'benchnot003']],
   ['people, from start', ['slowloaf000']],
   ['r.e', []],
+  ['people rye', ['slowloaf000']],
+  ['finish loaf torch', ['slowloaf001']],
+  ['torch bench', []],
 ])('searching for "%s"', async (query, ids) => {
   const phone = await phoneFollowing('slowloaf', 'benchnotes');
   await phone.app.search.setQuery(query);
   expect(shown(phone)).toEqual(ids);
 });
 
+test('two marks between two looks at Unwatched both leave it', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  const mark = (id) => phone.app.marks.setWatched([phone.video(id)], true);
+  mark('slowloaf000');
+  expect(phone.unwatched()).toEqual(['slowloaf001', 'slowloaf003']);
+  ['slowloaf001', 'slowloaf003'].forEach(mark);
+  expect(phone.unwatched()).toEqual([]);
+});
+
+test('Undo leaves alone a mark that has been made again since', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  const { marks, overlay, views } = phone.app;
+  marks.setWatched(views.unwatched(), true);
+  marks.write('me', phone.video('slowloaf001'), { watched: true });
+  overlay.pressToast();
+  expect(phone.unwatched()).toEqual(['slowloaf000', 'slowloaf003']);
+});
+
+test('a search opens collapsed groups without changing them, and counts further matches in All', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  const { feed, search } = phone.app;
+  feed.arrange('grouping', 'channel');
+  feed.toggleGroup(`channel:${channelIdOf('slowloaf')}`);
+  await search.setQuery('finish');
+  expect([shown(phone).length, feed.matchCount(), feed.matchesOnlyInAll()]).toEqual([4, 3, 2]);
+  search.close();
+  expect(shown(phone)).toEqual(['Slow Loaf:3']);
+});
+
+test('"this and older" stays in its group and follows the order shown', async () => {
+  const phone = await phoneFollowing('slowloaf', 'benchnotes');
+  const { feed, bulk, marks } = phone.app;
+  feed.arrange('grouping', 'channel');
+  feed.arrange('sort', 'oldest');
+  const choice = bulk.older(phone.video('benchnot001'));
+  choice.mark();
+  expect([choice.count, shown(phone).slice(0, 3), feed.store.getState().jump]).toEqual([
+    2,
+    ['Bench Notes:1', 'benchnot000', 'Slow Loaf:3'],
+    { id: 'benchnot000' },
+  ]);
+
+  feed.arrange('sort', 'newest');
+  for (const id of ['slowloaf000', 'slowloaf003', 'slowloaf001']) {
+    marks.toggleLater(phone.video(id));
+    await phone.clock.advance(10);
+  }
+  feed.setView('later');
+  bulk.older(phone.video('slowloaf003')).mark();
+  expect(phone.unwatched()).toEqual(['benchnot000', 'slowloaf001']);
+});
+
+test('"mark all" just after launch waits for the whole library', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  range(100).forEach((number) => upload(phone, 'slowloaf', `v${number}`, NOW - number));
+  await phone.app.library
+    .ingest(channelIdOf('slowloaf'), phone.standIn.channel('slowloaf').videos)
+    .then(phone.app.videos.publish);
+  await phone.clock.advance(1000);
+  const { feed, bulk } = await phone.launch({ isDrawn: false });
+  expect([feed.items().length, bulk.all().count]).toEqual([24, undefined]);
+  bulk.all().mark();
+  await phone.clock.advance(1000);
+  expect(phone.unwatched()).toEqual([]);
+});
+
 test('uploads that arrive while scrolled wait behind the pill, and are counted', async () => {
   const phone = await phoneFollowing('slowloaf');
   const { feed, refresh } = phone.app;
   const before = shown(phone);
-  feed.setScrolled(true);
+  feed.setScrolledTo('slowloaf001');
   upload(phone, 'slowloaf', 'fresh', NOW);
   await refresh.run();
   expect([shown(phone), feed.heldCount(), phone.unwatched().length]).toEqual([before, 1, 4]);
@@ -133,7 +203,7 @@ test('an empty list says why', async () => {
   await phone.follow('winteratlas');
   reasons.push(feed.emptyReason());
   await search.setQuery('ice roads');
-  reasons.push(feed.emptyReason(), feed.matchesInAll());
+  reasons.push(feed.emptyReason(), feed.matchesOnlyInAll());
   phone.standIn.channel('slowloaf').feed = 500;
   await phone.follow('slowloaf');
   reasons.push(feed.emptyReason());
@@ -147,7 +217,7 @@ test('an empty list says why', async () => {
     'quiet',
     'noMatch',
     1,
-    'couldNotRefresh',
+    'inDoubt',
     'loading',
     'caughtUp',
   ]);
