@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '../components/common/Covered';
 import { Dialog } from '../components/common/Dialog';
-import { CrashGuard, Halt } from '../components/common/Halt';
+import { CrashGuard, FatalError } from '../components/common/FatalError';
 import { Sheet } from '../components/common/Sheet';
 import { AppContext, useApp, useAppState } from '../context/appContext';
 import { LookProvider, useColors } from '../context/look';
@@ -13,23 +13,23 @@ import { Tabs } from './Tabs';
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 function Shell({ relaunch }) {
-  const { pass } = useApp();
+  const { parentSession } = useApp();
   const colors = useColors();
   const { left, right } = useSafeAreaInsets();
-  const { isReady, halt, session, sheet, dialog, isOnlyVideo } = useAppState(
-    ({ status, vault, profiles, overlay, player }) => ({
-      isReady: status.getState().isReady,
-      halt: vault.store.getState().isTakenOver ? 'takenOver' : status.getState().problem,
-      session: profiles.store.getState().session,
+  const { isReady, fatalError, switches, sheet, dialog, isOnlyVideo } = useAppState(
+    ({ appStatus, storage, profiles, overlay, player }) => ({
+      isReady: appStatus.get().isReady,
+      fatalError: storage.store.getState().isTakenOver ? 'takenOver' : appStatus.get().fatalError,
+      switches: profiles.store.getState().switches,
       sheet: overlay.store.getState().sheet,
       dialog: overlay.store.getState().dialog,
       isOnlyVideo: player.isOnlyVideo(),
     }),
   );
-  if (halt) return <Halt reason={halt} onRetry={relaunch} />;
+  if (fatalError) return <FatalError reason={fatalError} onRetry={relaunch} />;
 
   function noteTouch() {
-    pass.touch();
+    parentSession.touch();
     return false;
   }
 
@@ -38,14 +38,14 @@ function Shell({ relaunch }) {
       style={[styles.fill, { backgroundColor: isOnlyVideo ? colors.video : colors.background }]}
       onStartShouldSetResponderCapture={noteTouch}
     >
-      <StatusBar style="auto" hidden={isOnlyVideo} />
+      <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} hidden={isOnlyVideo} />
       <Covered
         role="main"
         isCovered={Boolean(sheet || dialog)}
         style={[styles.fill, { paddingLeft: left, paddingRight: right }]}
       >
         {/* A new key throws away every screen of the profile before. */}
-        {isReady && <Tabs key={session} relaunch={relaunch} />}
+        {isReady && <Tabs key={switches} relaunch={relaunch} />}
       </Covered>
       {sheet && <Sheet key={sheet.title} {...sheet} />}
       {dialog && <Dialog key={dialog.title} {...dialog} />}
@@ -58,7 +58,7 @@ export const Root = ({ app, relaunch }) => (
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <LookProvider>
-          <CrashGuard onRetry={relaunch}>
+          <CrashGuard onError={app.log.record} onRetry={relaunch}>
             <Shell relaunch={relaunch} />
           </CrashGuard>
         </LookProvider>

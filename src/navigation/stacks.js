@@ -1,11 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform, StyleSheet } from 'react-native';
 import { Covered } from '../components/common/Covered';
+import { useAppValue } from '../context/appContext';
+import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddChannelScreen } from '../screens/AddChannelScreen';
+import { BlockScreen } from '../screens/BlockScreen';
 import { ButtonsScreen } from '../screens/ButtonsScreen';
 import { ChannelsScreen } from '../screens/ChannelsScreen';
+import { ChildSetupScreen } from '../screens/ChildSetupScreen';
 import { FeedScreen } from '../screens/FeedScreen';
+import { FolderScreen } from '../screens/FolderScreen';
+import { LogScreen } from '../screens/LogScreen';
+import { MoreTimeScreen } from '../screens/MoreTimeScreen';
+import { MutedWordsScreen } from '../screens/MutedWordsScreen';
 import { PageScreen } from '../screens/PageScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PinScreen } from '../screens/PinScreen';
@@ -14,6 +22,7 @@ import { ProfileListScreen } from '../screens/ProfileListScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
+import { TimeLimitScreen } from '../screens/TimeLimitScreen';
 import { TvScreen } from '../screens/TvScreen';
 import { Guard, GuardUnlessAdult } from './Guard';
 
@@ -32,6 +41,9 @@ const ADULT_SCREENS = {
   Paywall: () => PaywallScreen,
   Page: () => PageScreen,
   Tv: () => TvScreen,
+  Folder: () => FolderScreen,
+  MoreTime: () => MoreTimeScreen,
+  Block: () => BlockScreen,
 };
 const PARENT_SCREENS = {
   ...ADULT_SCREENS,
@@ -41,6 +53,12 @@ const PARENT_SCREENS = {
   ProfileChannels: () => ChannelsScreen,
   Buttons: () => ButtonsScreen,
   Pin: () => PinScreen,
+  Log: () => LogScreen,
+  ChildSetup: () => ChildSetupScreen,
+  MutedWords: () => MutedWordsScreen,
+  Switcher: () => SwitcherScreen,
+  TimeLimit: () => TimeLimitScreen,
+  Activity: () => ActivityScreen,
 };
 
 const styles = StyleSheet.create({
@@ -77,12 +95,26 @@ const OpenStack = ({ first }) => (
   </Stack.Navigator>
 );
 
-// The whole stack is inside the guard, so it is unmounted with the pass and starts afresh with the next.
-const ParentStack = ({ area, first }) => (
-  <Guard area={area}>
-    <Stack.Navigator screenOptions={OPTIONS}>{screensOf({ ...first, ...PARENT_SCREENS })}</Stack.Navigator>
-  </Guard>
-);
+// The guard is inside the navigator and around its screens. So a new pass returns to the same page, and only
+// leaving the tab forgets it.
+function ParentStack({ area, first }) {
+  const navigation = useNavigation();
+  const usesPictures = useAppValue(({ access }) => access.usesPictures());
+  const onBack = usesPictures ? () => navigation.navigate('FeedTab') : undefined;
+  if (!useIsFocused()) return null;
+  return (
+    <Stack.Navigator
+      screenOptions={OPTIONS}
+      layout={({ children }) => (
+        <Guard area={area} onBack={onBack}>
+          {children}
+        </Guard>
+      )}
+    >
+      {screensOf({ ...first, ...PARENT_SCREENS })}
+    </Stack.Navigator>
+  );
+}
 
 export const FeedStack = () => <OpenStack first={{ Feed: () => FeedScreen }} />;
 export const ChannelsStack = () => <OpenStack first={{ Channels: () => ChannelsScreen }} />;
