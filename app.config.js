@@ -1,7 +1,7 @@
 const { version } = require('./package.json');
 
-// False removes background audio with its iOS background mode and Android service permissions.
-// iOS's Picture in Picture needs the same mode, so it goes too. See docs/releasing.md.
+// False stops playback on leaving the app, and removes iOS's audio background mode. iOS's Picture in Picture needs
+// the same mode, so it goes too. See docs/releasing.md.
 const BACKGROUND_AUDIO = process.env.BACKGROUND_AUDIO !== 'off';
 
 const APP_ID = 'app.channelfeedreader';
@@ -15,7 +15,13 @@ module.exports = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Not through expo-video's plugin, which would add an Android service that carries no WebView sound.
+    infoPlist: BACKGROUND_AUDIO ? { UIBackgroundModes: ['audio'] } : {},
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#85634A' },
@@ -26,10 +32,10 @@ module.exports = {
   web: { favicon: './assets/favicon.png', output: 'single' },
   extra: { appId: APP_ID, backgroundAudio: BACKGROUND_AUDIO },
   plugins: [
-    ['expo-video', { supportsBackgroundPlayback: BACKGROUND_AUDIO }],
     ['expo-pip', {}],
     ['expo-local-authentication', { faceIDPermission }],
-    ['expo-secure-store', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],
+    './plugins/withBackupRules',
     'expo-localization',
     [
       'expo-font',

@@ -10,25 +10,34 @@ export const PAGES = {
   help: [
     [
       'Following a channel',
-      'Press Add and paste a link to a channel or to any of its videos, or type its @handle or name. To bring all your subscriptions, download subscriptions.csv from Google Takeout and import it in Settings.',
+      'Press Add and paste a link to a channel or to any of its videos, or type its @handle or name.',
+      'To bring all your subscriptions, press Import in Channels. It reads subscriptions.csv from Google Takeout, OPML, and the exports of NewPipe, FreeTube, LibreTube and Invidious.',
     ],
     [
       'Unwatched',
       'It holds every upload from a week before you followed a channel, until you have watched it. A video counts as watched in its last ten seconds. Swipe a row left to mark it and right to save it for later, or use its menu.',
-      'Shorts and members-only videos are hidden until you say otherwise in Settings.',
+      'To clear a busy day, save the videos that you want and choose “Mark all as watched” in any row’s menu. Saved videos are left alone.',
+      'Shorts and members-only videos are hidden until you say otherwise in Settings. There you can also hide live streams, and mute words.',
     ],
     [
-      'A channel is “failing” or “gone”',
-      'Failing means that its feed did not answer five times running. Gone means that YouTube says the channel no longer exists. Both keep their videos and recover by themselves if the channel comes back.',
+      'A channel “may have videos missing”',
+      'The app says “All caught up” only when every channel has answered in full. Press the notice to see which have not, and why. It usually clears at the next refresh.',
+      'In Channels, “failing” means that a feed did not answer five times running, and “gone” that YouTube says the channel no longer exists. Both keep their videos and recover by themselves if the channel comes back.',
+    ],
+    [
+      'Leaving the app while a video plays',
+      'On an iPhone or iPad the app asks the video to play on. On Android 12 and later, leaving from full screen keeps it in a small window. Android has no sound with the screen off.',
     ],
     [
       'Children',
       'A kid profile shows only the channels that you add, with no links out. Set a PIN, because a child can do the sum, and keep its recovery code somewhere else: nobody can reset a PIN for you.',
+      'In Settings, open Profiles and then the child, to set a time limit, see what they watched, or block a video.',
       'The app cannot stop a child from deleting it or opening another app. Use Screen Time or Family Link for that. YouTube’s ads still play.',
     ],
     [
-      'Sync',
-      'Sync keeps one file in your own cloud folder. Turn it on with the same folder on each device. The PIN is not synced, so set one on every device that a child uses.',
+      'Sync and backup',
+      'Sync keeps one file in your own cloud. Turn it on in Settings on each device, and where it asks, pick the same file or folder. Back up saves the same things as a file that you keep, and Restore adds them to any device.',
+      'Neither carries the PIN, so set one on every device that a child uses.',
     ],
     INDEPENDENT,
   ],
@@ -39,13 +48,22 @@ export const PAGES = {
     ],
     [
       'What YouTube sees',
-      'The app asks YouTube directly for feeds, thumbnails, channel pages, channel searches and the player. YouTube sees those requests and your network address, and so can tell which channels this device follows and which videos it plays.',
+      'The app asks YouTube directly for feeds, thumbnails, channel pages, channel searches and the player. For lengths and missed uploads it also reads a video’s page as it opens, and a channel’s Videos and Live tabs and its list of uploads.',
+      'YouTube sees those requests and your network address, and so can tell which channels this device follows and which videos it plays.',
       'The player is YouTube’s own, in its privacy-enhanced mode. It shows YouTube’s ads, may store data on the device and sends data to YouTube, in kid profiles too.',
       { text: 'Google’s privacy policy', url: PRIVACY_URL },
     ],
     [
-      'Sync',
-      'If you turn sync on, profiles, channels, history and preferences are written to a readable file in your own cloud folder, which your cloud provider holds. It has no PIN, purchase or account details.',
+      'A child’s record',
+      'For a kid profile the app notes which videos played, when and for how long, and keeps that for 30 days. It stays on your family’s devices and in your own sync file and backups. A parent can see it, and the child cannot clear it.',
+    ],
+    [
+      'Sync and backups',
+      'If you turn sync on, profiles, channels, history and preferences are written to a readable file in your own cloud, which your cloud provider holds. A backup holds the same, and so does the copy that your phone’s own backup takes, if that is on. None has a PIN, purchase or account details.',
+    ],
+    [
+      'The error log',
+      'Unexpected errors are listed in Settings, without your PIN or viewing history. The log leaves this device only if you share it.',
     ],
     [
       'The parent check and purchases',
@@ -53,7 +71,7 @@ export const PAGES = {
     ],
     [
       'Deleting your data',
-      'Delete a profile in Settings, or delete the app. Delete the sync file from your cloud folder yourself.',
+      'Delete a profile in Settings, or delete the app. Delete the sync file and any backups yourself.',
     ],
     INDEPENDENT,
   ],

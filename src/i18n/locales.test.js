@@ -6,7 +6,7 @@ import { en } from './locales/en';
 const SOURCE = path.join(__dirname, '..');
 const code = fs
   .readdirSync(SOURCE, { recursive: true })
-  .filter((name) => /(?<!\.test|\ben)\.js$/.test(name))
+  .filter((name) => /(?<!\.test)\.js$/.test(name) && !name.includes('locales'))
   .map((name) => fs.readFileSync(path.join(SOURCE, name), 'utf8'))
   .join('\n');
 const keys = new Set(Object.keys(en).map((key) => key.replace(/_(one|other)$/, '')));
@@ -14,8 +14,15 @@ const keys = new Set(Object.keys(en).map((key) => key.replace(/_(one|other)$/, '
 test('every key and every problem that the code names has a sentence', () => {
   const groups = [...new Set([...keys].map((key) => key.split('.')[0]))].join('|');
   const named = [...code.matchAll(new RegExp(`'((?:${groups})\\.[\\w.]+)'`, 'g'))].map(([, key]) => key);
-  const problems = [...code.matchAll(/new Problem\('(\w+)'/g)].map(([, name]) =>
-    name === 'newerData' ? 'halt.newerData.title' : `problem.${name}`,
+  // These are shown elsewhere than as a problem's message, or not at all.
+  const elsewhere = {
+    newerData: 'fatal.newerData.title',
+    notAsked: 'doubt.notAsked',
+    interrupted: 'doubt.interrupted',
+    postponed: 'doubt.gap',
+  };
+  const problems = [...code.matchAll(/new Problem\('(\w+)'/g)].map(
+    ([, name]) => elsewhere[name] ?? `problem.${name}`,
   );
   expect(named.length).toBeGreaterThan(150);
   expect([...named, ...problems].filter((key) => !keys.has(key))).toEqual([]);
@@ -31,6 +38,7 @@ test.each(['light', 'dark'])('text keeps a contrast of 4.5 with every %s accent'
     const pairs = ['text', 'secondary', 'accent', 'danger'].flatMap((tone) => [
       [tone, 'background'],
       [tone, 'surface'],
+      [tone, 'childBackground'],
     ]);
     for (const pair of [...pairs, ['onAccent', 'accent']]) {
       const [dark, light] = pair.map((name) => luminance(colors[name])).sort((a, b) => a - b);

@@ -1,114 +1,80 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChannelChoices } from '../components/channels/ChannelChoices';
-import { ChannelPreview } from '../components/channels/ChannelPreview';
+import { FindChannel } from '../components/channels/FindChannel';
+import { AlsoFor } from '../components/channels/Siblings';
+import { Suggestions } from '../components/channels/Suggestions';
+import { WithChosenPreview } from '../components/channels/WithChosenPreview';
 import { Button } from '../components/common/Button';
-import { EmptyState } from '../components/common/EmptyState';
-import { Fault, Field } from '../components/common/Field';
 import { Screen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
-import { Txt } from '../components/common/Txt';
-import { useApp, useAppState } from '../context/appContext';
-import suggestions from '../data/suggestedChannels.json';
-import { suggestionListFor } from '../rules/suggestions';
+import { useApp, useAppValue } from '../context/appContext';
+import { usePaywall } from '../context/usePaywall';
+import { withinLimit } from '../rules/family/plan';
 
 // With a `profileId` it builds that profile's list from Settings. Otherwise it adds to the active one.
 export function AddChannelScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const { lookup, profiles, services } = useApp();
+  const { library, lookup, premium, profiles } = useApp();
+  const openPaywall = usePaywall();
   const profileId = params.profileId ?? profiles.activeId();
-  const { isBusy, preview, results, problem, profile } = useAppState(() => ({
-    ...lookup.store.getState(),
-    profile: profiles.get(profileId),
-  }));
+  const profile = useAppValue(() => profiles.get(profileId));
   const [tab, setTab] = useState(params.tab ?? 'find');
-  const [text, setText] = useState('');
-  useEffect(() => lookup.reset, [lookup]);
+  const [ticked, setTicked] = useState([]);
+  const [alsoFor, setAlsoFor] = useState([]);
 
-  const find = (input) => input.trim() && lookup.find(profileId, input);
-  async function paste() {
-    const pasted = await services.device.readClipboard();
-    if (!pasted) return lookup.store.setState({ problem: 'clipboardEmpty' });
-    setText(pasted);
-    find(pasted);
-  }
-  async function follow(folder) {
-    const outcome = await lookup.follow(profileId, preview, folder);
-    if (outcome === 'needsPremium') navigation.navigate('Paywall', { reason: 'channels' });
-    if (outcome !== 'followed' || !navigation.isFocused()) return;
+  function finish(attempt, { stays } = {}) {
+    const outcome = attempt();
+    if (outcome === 'needsPremium') openPaywall('channels', () => finish(attempt, { stays }));
+    if (outcome !== 'followed') return;
+    if (stays) return lookup.closeChosen();
     navigation.goBack();
     if (!params.profileId) navigation.getParent().navigate('FeedTab');
+  }
+  // Following one from its preview must not lose the others that are ticked.
+  const follow = (...args) => finish(() => lookup.follow(profileId, ...args), { stays: ticked.length > 0 });
+  const followTicked = () => finish(() => lookup.followMany([profileId, ...alsoFor], ticked));
+
+  function tick(channel, isTicked) {
+    const next = isTicked ? [...ticked, channel] : ticked.filter(({ id }) => id !== channel.id);
+    const fits = withinLimit(next, library.followed(), premium.isActive()).length === next.length;
+    if (fits || !isTicked) setTicked(next);
+    else openPaywall('channels', () => setTicked(next));
   }
   function showTab(id) {
     lookup.reset();
     setTab(id);
   }
 
-  const error = problem && t(`problem.${problem}`);
-  const list = suggestionListFor(suggestions, {
-    isKid: profile?.isKid,
-    region: services.device.locale().region,
-  });
-  const choices = { profileId, onChoose: (id) => lookup.open(profileId, id) };
-  const isSuggesting = tab === 'suggested' && !isBusy && !preview;
   return (
-    <Screen
-      title={profile?.isKid || params.profileId ? t('add.for', { name: profile?.name }) : t('add.title')}
-      onBack={tab === 'suggested' && !isSuggesting ? lookup.reset : navigation.goBack}
-    >
-      <Segments
-        value={tab}
-        onChange={showTab}
-        options={['find', 'suggested'].map((id) => ({ id, title: t(`add.${id}`) }))}
-      />
-      {tab === 'find' ? (
-        <Field
-          testID="add-input"
-          label={t('add.label')}
-          placeholder={t('add.placeholder')}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={() => find(text)}
-          error={error}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          selectTextOnFocus
-        >
-          {text ? (
-            <Button title={t('add.go')} onPress={() => find(text)} />
-          ) : (
-            <Button kind="secondary" icon="clipboard-outline" title={t('add.paste')} onPress={paste} />
-          )}
-        </Field>
-      ) : (
-        <Fault text={error} />
-      )}
-      {isBusy && <EmptyState title={t('add.looking')} />}
-      {preview && (
-        <ChannelPreview key={preview.id} profileId={profileId} preview={preview} onFollow={follow} />
-      )}
-      {results?.length > 0 && (
-        <ChannelChoices
-          {...choices}
-          title={t('add.results')}
-          channels={results.map((found) => ({ ...found, note: found.details.join(' · ') }))}
+    <WithChosenPreview profileId={profileId} onFollow={follow}>
+      <Screen
+        title={profile?.isKid || params.profileId ? t('add.for', { name: profile?.name }) : t('add.title')}
+        onBack={navigation.goBack}
+        footer={
+          ticked.length > 0 && (
+            <Button
+              testID="add-ticked"
+              icon="add"
+              title={t('add.followMany', { count: ticked.length })}
+              onPress={followTicked}
+            />
+          )
+        }
+      >
+        <Segments
+          value={tab}
+          onChange={showTab}
+          options={['find', 'suggested'].map((id) => ({ id, title: t(`add.${id}`) }))}
         />
-      )}
-      {results?.length === 0 && (
-        <EmptyState icon="search-outline" title={t('add.noResults')} text={t('add.noResultsText')} />
-      )}
-      {tab === 'find' && !isBusy && !preview && !results && (
-        <Txt kind="note" tone="secondary">
-          {t('add.hint')}
-        </Txt>
-      )}
-      {isSuggesting && (
-        <ChannelChoices
-          {...choices}
-          title={t(`add.list.${list.length === 2 ? 'region' : list}`)}
-          channels={suggestions[list].map((found) => ({ ...found, note: t(`category.${found.category}`) }))}
-        />
-      )}
-    </Screen>
+        {tab === 'find' ? (
+          <FindChannel profileId={profileId} onFollow={follow} />
+        ) : (
+          <>
+            <AlsoFor profileId={profileId} chosenIds={alsoFor} onChange={setAlsoFor} />
+            <Suggestions profileId={profileId} tickedIds={ticked.map(({ id }) => id)} onTick={tick} />
+          </>
+        )}
+      </Screen>
+    </WithChosenPreview>
   );
 }

@@ -11,7 +11,7 @@ import { BUTTON_ICONS } from '../components/player/buttonIcons';
 import { GUTTER, READING_WIDTH, TARGET } from '../config/theme';
 import { useApp, useAppState } from '../context/appContext';
 import { makeStyles } from '../context/look';
-import { arrangeButtons, moveButton, withArrangement } from '../rules/playerButtons';
+import { arrangeButtons, moveButton, withArrangement } from '../rules/player/playerButtons';
 
 const useStyles = makeStyles((colors) => ({
   content: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', padding: GUTTER, gap: 12 },
@@ -46,6 +46,7 @@ export function ButtonsScreen({ navigation, route: { params } }) {
     const name = t(`button.${kind}`);
     const tone = visible ? 'text' : 'secondary';
     const move = (step) => ({
+      isRepeatable: true,
       disabled: !buttons[index + step],
       onPress: () => save(moveButton(buttons, index, index + step)),
     });
@@ -67,6 +68,7 @@ export function ButtonsScreen({ navigation, route: { params } }) {
         <IconButton
           icon={visible ? 'eye' : 'eye-off-outline'}
           role="switch"
+          isRepeatable
           aria-checked={visible}
           label={t('buttons.show', { name })}
           onPress={toggle}

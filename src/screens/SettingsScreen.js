@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { version } from '../../package.json';
 import { Group, LinkRow, Row } from '../components/common/Rows';
 import { Screen } from '../components/common/Screen';
+import { AppearanceRow } from '../components/settings/AppearanceRow';
+import { BackupRows } from '../components/settings/BackupRows';
 import { confirmSetAside } from '../components/settings/confirmSetAside';
 import { LockRows } from '../components/settings/LockRows';
 import { PreferenceRows } from '../components/settings/PreferenceRows';
@@ -17,16 +19,16 @@ const PAGES = {
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { overlay, setAsideUnreadable } = useApp();
-  const { profileId, isPremium, hasUnreadable } = useAppState(({ profiles, premium, vault }) => ({
+  const { overlay, repair, storage } = useApp();
+  const { profileId, isPremium, hasUnreadable } = useAppState(({ profiles, premium }) => ({
     profileId: profiles.active()?.id,
     isPremium: premium.isActive(),
-    hasUnreadable: vault.hasUnreadable(''),
+    hasUnreadable: storage.hasUnreadable(''),
   }));
 
   async function setAside() {
-    if (await confirmSetAside(overlay, t, 'storage'))
-      setAsideUnreadable().catch(() => overlay.toast({ key: 'storage.setAsideFailed' }));
+    if (!(await confirmSetAside(overlay, t, 'storage'))) return;
+    if ((await repair.setAsideUnreadable()) === 'unsaved') overlay.toast({ key: 'storage.setAsideFailed' });
   }
 
   return (
@@ -46,20 +48,16 @@ export function SettingsScreen({ navigation }) {
           note={t('settings.profilesNote')}
           onPress={() => navigation.navigate('ProfileList')}
         />
+        <AppearanceRow />
         {hasUnreadable && (
           <Row icon="archive-outline" tone="danger" title={t('storage.setAside')} onPress={setAside} />
         )}
       </Group>
-      {profileId && (
-        <PreferenceRows
-          profileId={profileId}
-          idPrefix="settings"
-          onArrangeButtons={() => navigation.navigate('Buttons', { profileId })}
-        />
-      )}
+      {profileId && <PreferenceRows profileId={profileId} idPrefix="settings" />}
       <LockRows onPin={(removes) => navigation.navigate('Pin', { removes })} />
       {profileId && <TransferRows profileId={profileId} idPrefix="settings" />}
       <SyncRows />
+      <BackupRows />
       <Group
         title={t('settings.about')}
         note={`${t('settings.version', { version })} ${t('app.notAffiliated')}`}
@@ -73,6 +71,12 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('Page', { page })}
           />
         ))}
+        <LinkRow
+          testID="settings-log"
+          icon="bug-outline"
+          title={t('log.title')}
+          onPress={() => navigation.navigate('Log')}
+        />
       </Group>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { clockService } from './clockService';
 import { cryptoService } from './cryptoService';
 import { deviceService } from './deviceService';
 import { endpoints } from './endpoints';
+import { errorService } from './errorService';
 import { fileService } from './fileService';
 import { getText } from './httpService';
 import { keystoreService } from './keystoreService';
@@ -13,6 +14,7 @@ import { networkService } from './networkService';
 import { createPlatformService } from './platformService';
 import { screenService } from './screenService';
 import { syncFolderService } from './syncFolderService';
+import { systemBackupService } from './systemBackupService';
 
 const SERVICES = {
   billing: () => createBillingService(),
@@ -20,6 +22,7 @@ const SERVICES = {
   clock: () => clockService,
   crypto: () => cryptoService,
   device: () => deviceService,
+  errors: () => errorService,
   files: () => fileService,
   keystore: () => keystoreService,
   keyValue: () => keyValueService,
@@ -27,6 +30,7 @@ const SERVICES = {
   platform: () => createPlatformService({ getText, endpoints: endpoints() }),
   screen: () => screenService,
   syncFolder: () => syncFolderService,
+  systemBackup: () => systemBackupService,
 };
 
 // Each service loads when it is first used: the first row waits for none but storage, and a native module that

@@ -12,6 +12,8 @@ export const screenService = {
     held.catch(noop);
     return () => held.then(() => deactivateKeepAwake()).catch(noop);
   },
+  holdAutoPip: () => noop,
   holdLandscape: () => noop,
   holdBackgroundAudio: () => noop,
+  setAppearance: noop,
 };

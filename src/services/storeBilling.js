@@ -1,9 +1,14 @@
 import * as Iap from 'expo-iap';
+import max from 'lodash/max';
 import noop from 'lodash/noop';
+import { Platform } from 'react-native';
 import { PRODUCT_IDS } from '../config/limits';
-import { FREE } from '../rules/plan';
+import { FREE } from '../rules/family/plan';
+import { Problem } from '../utils/problem';
 
 const typeOf = (id) => (id === 'lifetime' ? 'in-app' : 'subs');
+const SUBSCRIPTION_IDS = PRODUCT_IDS.filter((id) => typeOf(id) === 'subs');
+const isApple = () => Platform.OS === 'ios';
 
 const OUTCOMES = {
   'user-cancelled': 'cancel',
@@ -13,7 +18,7 @@ const OUTCOMES = {
 };
 const outcomeOf = (error) => OUTCOMES[error?.code] ?? 'error';
 
-// The stores list only what is still in force, grace periods included, so an expired subscription is just absent.
+// The stores list only what is still in force, so an expired subscription is just absent.
 const isInForce = (purchase) =>
   purchase.purchaseState === 'purchased' && !purchase.revocationDateIOS && !purchase.isSuspendedAndroid;
 
@@ -26,9 +31,36 @@ function entitlementOf(purchases) {
     .reverse()
     .map((id) => purchases.find((purchase) => purchase.productId === id))
     .find(Boolean);
-  return best
-    ? { tier: 'premium', source: best.productId, expiresAt: best.expirationDateIOS ?? undefined }
-    : FREE;
+  if (!best) return FREE;
+  const premium = { tier: 'premium', source: best.productId };
+  if (typeOf(best.productId) !== 'subs') return premium;
+  // Google tells the end of a subscription only to a server.
+  const renewal = best.renewalInfoIOS;
+  return {
+    ...premium,
+    expiresAt: max([best.expirationDateIOS, renewal?.gracePeriodExpirationDate]) ?? undefined,
+    willRenew: renewal?.willAutoRenew ?? best.autoRenewingAndroid ?? undefined,
+  };
+}
+
+// expo-iap's list skips a subscription past its date, though Apple may be holding it open while a payment is
+// retried. With no answer about one of them, it is not known that the person has nothing.
+async function inGracePeriod() {
+  const answers = await Promise.allSettled(SUBSCRIPTION_IDS.map((id) => Iap.currentEntitlementIOS(id)));
+  const purchases = answers.map(({ value }) => value).filter((purchase) => purchase && isInForce(purchase));
+  const failed = answers.find(({ status }) => status === 'rejected');
+  if (failed && !purchases.length) throw failed.reason;
+  return purchases;
+}
+
+// Where Screen Time blocks purchases, expo-iap refuses even to read what was bought.
+async function askStore(question) {
+  try {
+    await Iap.initConnection();
+    return await question();
+  } catch (error) {
+    throw isApple() && error?.code === 'iap-not-available' ? new Problem('storeBlocked') : error;
+  }
 }
 
 // Google refunds what is not acknowledged in three days. A failure here is tried again at the next check.
@@ -39,23 +71,18 @@ const finish = (purchase) =>
 
 // Billing through StoreKit and Play Billing, with no server between.
 export function createStoreBilling() {
-  const connect = () => Iap.initConnection();
+  const fetchProducts = () => askStore(() => Iap.fetchProducts({ skus: PRODUCT_IDS, type: 'all' }));
 
-  async function fetchProducts() {
-    await connect();
-    return Iap.fetchProducts({ skus: PRODUCT_IDS, type: 'all' });
-  }
+  const getEntitlement = () =>
+    askStore(async () => {
+      const listed = (await Iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: true })).filter(isInForce);
+      const purchases = isApple() && !listed.length ? await inGracePeriod() : listed;
+      await Promise.all(purchases.map(finish));
+      return entitlementOf(purchases);
+    });
 
-  async function getEntitlement() {
-    await connect();
-    const purchases = (await Iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: true })).filter(
-      isInForce,
-    );
-    await Promise.all(purchases.map(finish));
-    return entitlementOf(purchases);
-  }
-
-  // The result arrives through the listeners; the request's own promise only reports a refusal to start.
+  // The result arrives through the listeners. On iOS they hear of a transaction only once, so buying what is
+  // already owned is answered by the request's own promise alone.
   function request(id, product) {
     const listeners = [];
     const offerToken = basePlanOf(product)?.offerTokenAndroid;
@@ -65,13 +92,13 @@ export function createStoreBilling() {
       // Apple answers a change of plan that starts at the next renewal with the present plan.
       const isAnswer = (purchase) =>
         PRODUCT_IDS.includes(purchase.productId) && typeOf(purchase.productId) === typeOf(id);
-      listeners.push(
-        Iap.purchaseUpdatedListener((purchase) => {
-          if (isAnswer(purchase)) resolve({ outcome: isInForce(purchase) ? 'success' : 'pending', purchase });
-        }),
-        Iap.purchaseErrorListener(onError),
-      );
-      Iap.requestPurchase({ type: typeOf(id), request: { apple: { sku: id }, google } }).catch(onError);
+      function onPurchase(purchase) {
+        if (isAnswer(purchase)) resolve({ outcome: isInForce(purchase) ? 'success' : 'pending', purchase });
+      }
+      listeners.push(Iap.purchaseUpdatedListener(onPurchase), Iap.purchaseErrorListener(onError));
+      Iap.requestPurchase({ type: typeOf(id), request: { apple: { sku: id }, google } })
+        .then((result) => isApple() && [result].flat().filter(Boolean).forEach(onPurchase))
+        .catch(onError);
     }).finally(() => listeners.forEach((listener) => listener.remove()));
   }
 
@@ -82,6 +109,7 @@ export function createStoreBilling() {
       return PRODUCT_IDS.flatMap((id) => products.filter((product) => product.id === id)).map((product) => ({
         id: product.id,
         price: basePlanOf(product)?.displayPrice ?? product.displayPrice,
+        amount: basePlanOf(product)?.price ?? product.price ?? undefined,
       }));
     },
     async purchase(id) {
@@ -94,8 +122,7 @@ export function createStoreBilling() {
       return { outcome, entitlement: entitlementOf([purchase]) };
     },
     async restore() {
-      await connect();
-      await Iap.restorePurchases();
+      await askStore(() => Iap.restorePurchases());
       return getEntitlement();
     },
     getEntitlement,

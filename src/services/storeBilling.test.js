@@ -1,5 +1,7 @@
 import * as Iap from 'expo-iap';
+import { Platform } from 'react-native';
 import { createBillingService } from './billingService';
+import { createSandboxBilling } from './sandboxBilling';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('expo-iap', () => {
@@ -15,6 +17,7 @@ jest.mock('expo-iap', () => {
         'requestPurchase',
         'finishTransaction',
         'restorePurchases',
+        'currentEntitlementIOS',
       ].map((name) => [name, jest.fn()]),
     ),
     purchaseUpdatedListener: listen(listeners.updated),
@@ -23,7 +26,8 @@ jest.mock('expo-iap', () => {
 });
 
 const { listeners } = jest.requireMock('expo-iap');
-const offer = (offerTokenAndroid, displayPrice, phases) => ({
+const offer = (offerTokenAndroid, displayPrice, price, phases) => ({
+  price,
   offerTokenAndroid,
   displayPrice,
   pricingPhasesAndroid: { pricingPhaseList: Array(phases).fill({}) },
@@ -37,11 +41,12 @@ beforeEach(() => {
   jest.resetAllMocks();
   Iap.finishTransaction.mockResolvedValue();
   Iap.fetchProducts.mockResolvedValue([
-    { id: 'lifetime', displayPrice: '30 €' },
+    { id: 'lifetime', displayPrice: '30 €', price: 30 },
     {
+      price: 0,
       id: 'monthly',
       displayPrice: 'Free',
-      subscriptionOffers: [offer('trial', 'Free', 2), offer('base', '2 €', 1)],
+      subscriptionOffers: [offer('trial', 'Free', 0, 2), offer('base', '2 €', 2, 1)],
     },
   ]);
 });
@@ -50,8 +55,8 @@ test('a phone uses the store, and shows its prices for the base plan', async () 
   expect([billing.isSandbox, await billing.getProducts()]).toEqual([
     false,
     [
-      { id: 'monthly', price: '2 €' },
-      { id: 'lifetime', price: '30 €' },
+      { id: 'monthly', price: '2 €', amount: 2 },
+      { id: 'lifetime', price: '30 €', amount: 30 },
     ],
   ]);
 });
@@ -94,4 +99,73 @@ test.each([
   Iap.getAvailablePurchases.mockResolvedValue(purchases);
   expect(await billing.restore()).toEqual({ tier: source ? 'premium' : 'free', source });
   expect(Iap.restorePurchases).toHaveBeenCalled();
+});
+
+test.each([
+  [
+    { expirationDateIOS: 5, renewalInfoIOS: { willAutoRenew: false } },
+    { expiresAt: 5, willRenew: false },
+  ],
+  [{ autoRenewingAndroid: true }, { willRenew: true }],
+  [{ expirationDateIOS: null, renewalInfoIOS: null }, {}],
+])('a subscription with %j tells %j', async (fields, told) => {
+  Iap.getAvailablePurchases.mockResolvedValue([bought('yearly', fields)]);
+  expect(await billing.getEntitlement()).toEqual({ tier: 'premium', source: 'yearly', ...told });
+});
+
+describe('on iOS alone', () => {
+  const isApple = Platform.OS === 'ios';
+  beforeEach(() => Iap.getAvailablePurchases.mockResolvedValue([]));
+
+  test('a subscription in its grace period holds until that ends', async () => {
+    const renewalInfoIOS = { willAutoRenew: true, gracePeriodExpirationDate: 9 };
+    Iap.currentEntitlementIOS.mockImplementation(async (id) => {
+      if (id === 'monthly') throw new Error('sku-not-found');
+      return bought(id, { expirationDateIOS: 5, renewalInfoIOS });
+    });
+    expect(await billing.getEntitlement()).toEqual(
+      isApple ? { tier: 'premium', source: 'yearly', expiresAt: 9, willRenew: true } : { tier: 'free' },
+    );
+  });
+
+  test('no answer about the grace period is not "free"', async () => {
+    Iap.currentEntitlementIOS.mockRejectedValue({ code: 'network-error' });
+    expect(await billing.getEntitlement().catch((error) => error)).toEqual(
+      isApple ? { code: 'network-error' } : { tier: 'free' },
+    );
+  });
+
+  test.each(['getEntitlement', 'getProducts', 'purchase', 'restore'])(
+    '%s names blocked purchases',
+    async (call) => {
+      for (const refusing of [Iap.getAvailablePurchases, Iap.fetchProducts, Iap.restorePurchases]) {
+        refusing.mockRejectedValue({ code: 'iap-not-available' });
+      }
+      await expect(billing[call]('yearly')).rejects.toMatchObject({
+        code: isApple ? 'storeBlocked' : 'iap-not-available',
+      });
+    },
+  );
+
+  if (isApple)
+    test('a repeated purchase, which no listener hears of, is answered', async () => {
+      Iap.requestPurchase.mockResolvedValue(bought('lifetime'));
+      expect(await billing.purchase('lifetime')).toEqual({
+        outcome: 'success',
+        entitlement: { tier: 'premium', source: 'lifetime' },
+      });
+    });
+});
+
+test('the sandbox has amounts too, and its subscriptions do not renew', async () => {
+  let saved;
+  const shelf = { getItem: async () => saved, setItem: async (key, value) => (saved = value) };
+  const sandbox = createSandboxBilling({ shelf, clock: { now: () => 0 } });
+  expect(await sandbox.getProducts()).toContainEqual({ id: 'yearly', price: '$14.99', amount: 14.99 });
+  expect((await sandbox.purchase('monthly', async () => 'success')).entitlement).toEqual({
+    tier: 'premium',
+    source: 'monthly',
+    expiresAt: 30 * 86400000,
+    willRenew: false,
+  });
 });

@@ -1,112 +1,157 @@
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { GUTTER, READING_WIDTH, TARGET } from '../../config/theme';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '../../config/theme';
 import { useApp, useAppState, useAppValue } from '../../context/appContext';
-import { makeStyles } from '../../context/look';
-import { NO_FOLDER } from '../../rules/feedList';
+import { useChannelPage } from '../../context/useChannelPage';
+import { channelsMatching, NO_FOLDER } from '../../rules/feed/feedList';
 import { Avatar } from '../common/Avatar';
-import { IconButton } from '../common/Button';
+import { Button, IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
+import { ListCard, PlainList } from '../common/PlainList';
 import { Row } from '../common/Rows';
+import { Tap } from '../common/Tap';
 import { Txt } from '../common/Txt';
-import { showChannelMenu, showFolderMenu } from './channelActions';
+import { showChannelMenu, showFolderMenu } from './channelMenus';
 
-const NO_ANCHOR = { disabled: true };
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  beforeButton: { paddingRight: 0 },
+  folder: {
+    flex: 1,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 4,
+  },
+  // With a long name or large text, the link moves below the name.
+  folderWords: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});
 
-const useStyles = makeStyles((colors) => ({
-  list: { flex: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
-  content: { padding: GUTTER, paddingTop: 8 },
-  channel: { marginBottom: 6, borderRadius: 12, backgroundColor: colors.surface },
-  folder: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 4 },
-  name: { flex: 1 },
-}));
+const MenuButton = ({ name, ...props }) => (
+  <IconButton
+    icon="ellipsis-horizontal"
+    size={18}
+    tone="secondary"
+    label={useTranslation().t('video.menu', { title: name })}
+    {...props}
+  />
+);
 
-function ChannelRow({ profileId, channel, isEditable, testID }) {
-  const styles = useStyles();
+function ChannelRow({ profileId, channel, isEditable, isManaged }) {
   const { t } = useTranslation();
   const app = useApp();
-  const { status, url } = useAppState(({ library, channelInfo }) => ({
+  const navigation = useNavigation();
+  const page = useChannelPage();
+  const { status, url, count } = useAppState(({ library, channelInfo, views }) => ({
     status: library.statusOf(channel.id),
     url: channelInfo.get(channel.id).avatarUrl,
+    count: isManaged ? 0 : views.unwatchedOf(channel.id).length,
   }));
+  const showMenu = () => showChannelMenu(app, t, profileId, channel);
   return (
-    <Row
-      testID={testID}
-      leading={<Avatar name={channel.name} url={url} />}
-      title={channel.name}
-      note={status !== 'ok' && t(`status.${status}`)}
-      noteTone={status === 'needsPremium' ? 'secondary' : 'danger'}
-      trailing={isEditable && <Icon name="ellipsis-horizontal" size={18} tone="secondary" />}
-      onPress={isEditable ? () => showChannelMenu(app, t, profileId, channel) : undefined}
-      style={styles.channel}
-    />
+    <ListCard>
+      <View style={styles.line}>
+        <Row
+          testID={`${isManaged ? 'managed-' : ''}channel-${channel.id}`}
+          leading={<Avatar name={channel.name} url={url} />}
+          title={channel.name}
+          note={
+            status === 'failing' || status === 'gone'
+              ? t(`status.${status}`)
+              : count > 0 && t('channels.unwatched', { count })
+          }
+          noteTone={status === 'failing' || status === 'gone' ? 'danger' : 'secondary'}
+          onPress={isManaged ? showMenu : () => page.open(channel.id, 'ChannelsTab')}
+          style={[styles.fill, isEditable && styles.beforeButton]}
+        />
+        {isEditable && <MenuButton testID={`options-${channel.id}`} name={channel.name} onPress={showMenu} />}
+      </View>
+      {status === 'needsPremium' && (
+        <Button
+          kind="plain"
+          testID={`upgrade-${channel.id}`}
+          icon="sparkles-outline"
+          title={t('status.needsPremium')}
+          onPress={() => navigation.navigate('Paywall', { reason: 'channels' })}
+        />
+      )}
+    </ListCard>
   );
 }
 
 function FolderRow({ profileId, folder, isEditable }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const app = useApp();
+  const navigation = useNavigation();
+  const canEdit = isEditable && folder.id !== NO_FOLDER;
+  const Box = canEdit ? Tap : View;
+  const open = canEdit && {
+    testID: `folder-${folder.name}`,
+    onPress: () => navigation.navigate('Folder', { profileId, folderId: folder.id }),
+  };
   return (
-    <View style={styles.folder}>
-      <Icon name="folder-outline" size={18} tone="secondary" />
-      <Txt kind="title" role="heading" numberOfLines={1} style={styles.name}>
-        {t('view.counted', { view: folder.name || t('folder.none'), total: folder.count })}
-      </Txt>
-      {isEditable && folder.id !== NO_FOLDER && (
-        <IconButton
-          icon="ellipsis-horizontal"
-          size={18}
-          tone="secondary"
-          label={t('video.menu', { title: folder.name })}
-          onPress={() => showFolderMenu(app, t, profileId, folder)}
-        />
-      )}
+    <View style={styles.line}>
+      <Box style={styles.folder} {...open}>
+        <Icon name="folder-outline" size={18} tone="secondary" />
+        <View style={styles.folderWords}>
+          <Txt kind="title" numberOfLines={1}>
+            {t('view.counted', { view: folder.name || t('folder.none'), total: folder.count })}
+          </Txt>
+          {canEdit && (
+            <Txt kind="note" tone="accent">
+              {t('folder.choose')}
+            </Txt>
+          )}
+        </View>
+      </Box>
+      {canEdit && <MenuButton name={folder.name} onPress={() => showFolderMenu(app, t, profileId, folder)} />}
     </View>
   );
 }
 
-function rowsOf(channels, folders) {
-  if (!folders.length) return channels;
+// An empty folder is shown only to someone who can fill it. To a child it would be an adult's leftover.
+function rowsOf(channels, allFolders, showsEmpty) {
   const inFolder = groupBy(channels, 'folderId');
+  const folders = allFolders.filter(({ id }) => showsEmpty || inFolder[id]);
+  if (!folders.length) return channels;
   return [...folders, ...(inFolder[NO_FOLDER] ? [{ id: NO_FOLDER, name: '' }] : [])].flatMap((folder) => [
-    { ...folder, isFolder: true, count: inFolder[folder.id]?.length ?? 0 },
+    { ...folder, type: 'folder', count: inFolder[folder.id]?.length ?? 0 },
     ...(inFolder[folder.id] ?? []),
   ]);
 }
 
-// One profile's channels by folder. `idPrefix` begins each row's test id.
-export function ChannelList({ profileId, isEditable, idPrefix, header, empty }) {
-  const styles = useStyles();
+// One profile's channels by folder. It `isManaged` where a parent edits it from Settings.
+export function ChannelList({ profileId, query, isEditable, isManaged, header, empty }) {
   const channels = useAppValue(({ library }) => library.channelsOf(profileId));
   const folders = useAppValue(({ library }) => library.foldersOf(profileId));
-  const rows = useMemo(() => rowsOf(channels, folders), [channels, folders]);
+  const rows = useMemo(
+    () => rowsOf(channelsMatching(channels, query), folders, isEditable && !query),
+    [channels, folders, isEditable, query],
+  );
   return (
-    <View style={styles.list}>
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => (row.isFolder ? 'folder' : 'channel')}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-        renderItem={({ item }) =>
-          item.isFolder ? (
-            <FolderRow profileId={profileId} folder={item} isEditable={isEditable} />
-          ) : (
-            <ChannelRow
-              profileId={profileId}
-              channel={item}
-              isEditable={isEditable}
-              testID={`${idPrefix}${item.id}`}
-            />
-          )
-        }
-      />
-    </View>
+    <PlainList
+      data={rows}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      renderItem={({ item }) =>
+        item.type === 'folder' ? (
+          <FolderRow profileId={profileId} folder={item} isEditable={isEditable} />
+        ) : (
+          <ChannelRow profileId={profileId} channel={item} isEditable={isEditable} isManaged={isManaged} />
+        )
+      }
+    />
   );
 }

@@ -2,22 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useAppValue } from '../../context/appContext';
-import { newestFirst } from '../../rules/videos';
+import { newestFirst } from '../../rules/feed/videos';
 import { ageOf, formatAge } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Group, LinkRow, Row } from '../common/Rows';
-import { Thumbnail } from '../feed/Thumbnail';
-import { pickFolder } from './channelActions';
+import { VideoRow } from '../feed/VideoRow';
+import { pickFolder } from './channelMenus';
+import { AlsoFor } from './Siblings';
 
 const UPLOADS_SHOWN = 5;
 
-const styles = StyleSheet.create({ box: { gap: 16 }, picture: { width: 96 } });
+const styles = StyleSheet.create({ box: { gap: 16 } });
 
 export function ChannelPreview({ profileId, preview, onFollow }) {
   const { t } = useTranslation();
   const app = useApp();
   const [folder, setFolder] = useState('');
+  const [alsoFor, setAlsoFor] = useState([]);
   const isFollowed = useAppValue(({ library }) => library.follows(profileId, preview.id));
   const uploads = [...(preview.feed?.entries ?? [])].sort(newestFirst).slice(0, UPLOADS_SHOWN);
   const note = !preview.feed ? t('add.feedDown') : !uploads.length && t('add.noUploads');
@@ -38,20 +40,20 @@ export function ChannelPreview({ profileId, preview, onFollow }) {
           />
         )}
       </Group>
+      <AlsoFor profileId={profileId} chosenIds={alsoFor} onChange={setAlsoFor} />
       <Button
         testID="add-follow"
         kind={isFollowed ? 'secondary' : 'primary'}
         icon={isFollowed ? 'checkmark' : 'add'}
         title={t(isFollowed ? 'add.following' : 'add.follow')}
-        onPress={() => onFollow(folder)}
+        onPress={() => onFollow(preview, folder, alsoFor)}
       />
       {uploads.length > 0 && (
         <Group title={t('add.latest')}>
           {uploads.map((video) => (
-            <Row
+            <VideoRow
               key={video.id}
-              leading={<Thumbnail video={video} style={styles.picture} />}
-              title={video.title}
+              video={video}
               note={formatAge(ageOf(video.publishedAt, app.services.clock.now()), t)}
             />
           ))}

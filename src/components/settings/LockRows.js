@@ -6,10 +6,10 @@ import { Group, LinkRow, Row, ToggleRow } from '../common/Rows';
 export function LockRows({ onPin }) {
   const { t } = useTranslation();
   const app = useApp();
-  const { lock, overlay, services } = app;
-  const { pin, biometrics, isOn, hasKid } = useAppState(({ lockSettings, profiles }) => ({
-    ...lockSettings.get(),
-    isOn: app.isCheckOn(),
+  const { parentCheck, overlay, services } = app;
+  const { pin, biometrics, isOn, hasKid } = useAppState(({ parentLock, profiles }) => ({
+    ...parentLock.get(),
+    isOn: app.parentSession.isCheckOn(),
     hasKid: profiles.hasKid(),
   }));
   const [hasBiometrics, setHasBiometrics] = useState(false);
@@ -25,7 +25,7 @@ export function LockRows({ onPin }) {
       buttons: [{ title: t('common.turnOn'), value: true }],
     };
     if (isWanted && !(await overlay.ask(warning))) return;
-    lock.setBiometrics(isWanted, { promptMessage: t('check.title'), cancelLabel: t('common.cancel') });
+    parentCheck.setBiometrics(isWanted, { promptMessage: t('check.title'), cancelLabel: t('common.cancel') });
   }
 
   return (
@@ -37,7 +37,7 @@ export function LockRows({ onPin }) {
         note={t(hasKid ? 'lock.forced' : 'lock.enabledNote')}
         isOn={isOn}
         disabled={hasKid}
-        onChange={lock.setEnabled}
+        onChange={parentCheck.setEnabled}
       />
       <LinkRow
         testID="settings-pin"

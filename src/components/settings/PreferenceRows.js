@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useApp, useAppState } from '../../context/appContext';
 import { choiceLabel, choiceSheet } from '../common/choiceSheet';
@@ -11,10 +12,12 @@ const CHOSEN = {
 };
 
 // One profile's preferences. `idPrefix` begins the test ids.
-export function PreferenceRows({ profileId, idPrefix, onArrangeButtons }) {
+export function PreferenceRows({ profileId, idPrefix }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { family, overlay } = useApp();
-  const values = useAppState(({ profiles }) => ({
+  const values = useAppState(({ profiles, mutedWords }) => ({
+    mutedCount: mutedWords.of(profileId).length,
     ...profiles.preferencesFor(profileId),
     name: profiles.get(profileId)?.name,
   }));
@@ -29,6 +32,15 @@ export function PreferenceRows({ profileId, idPrefix, onArrangeButtons }) {
     <Group title={t('settings.for', { name: values.name })}>
       <ToggleRow testID={`${idPrefix}-hide-shorts`} {...toggle('hideShorts', 'phone-portrait-outline')} />
       <ToggleRow testID={`${idPrefix}-hide-members`} {...toggle('hideMembersOnly', 'star-outline')} />
+      <ToggleRow testID={`${idPrefix}-hide-streams`} {...toggle('hideStreams', 'radio-outline')} />
+      <ToggleRow testID={`${idPrefix}-hide-saved`} {...toggle('hideSaved', 'bookmark-outline')} />
+      <LinkRow
+        testID={`${idPrefix}-muted`}
+        icon="volume-mute-outline"
+        title={t('muted.title')}
+        value={values.mutedCount || undefined}
+        onPress={() => navigation.navigate('MutedWords', { profileId })}
+      />
       {Object.entries(CHOSEN).map(([name, icon]) => (
         <LinkRow
           key={name}
@@ -42,7 +54,7 @@ export function PreferenceRows({ profileId, idPrefix, onArrangeButtons }) {
         testID={`${idPrefix}-buttons`}
         icon="options-outline"
         title={t('buttons.title')}
-        onPress={onArrangeButtons}
+        onPress={() => navigation.navigate('Buttons', { profileId })}
       />
     </Group>
   );

@@ -10,18 +10,18 @@ export function TransferRows({ profileId, idPrefix }) {
     if (!(await transfer.exportFrom(profileId))) overlay.toast({ key: 'export.failed' });
   }
   return (
-    <Group title={t('settings.list')}>
+    <Group title={t('settings.list', { name })} note={t('import.steps')}>
       <Row
         testID={`${idPrefix}-import`}
         icon="download-outline"
-        title={t('import.title', { name })}
+        title={t('import.title')}
         note={t('import.note')}
         onPress={() => transfer.importInto(profileId)}
       />
       <Row
         testID={`${idPrefix}-export`}
         icon="share-outline"
-        title={t('export.title', { name })}
+        title={t('export.title')}
         note={t('export.note')}
         onPress={exportList}
       />

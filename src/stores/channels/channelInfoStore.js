@@ -1,9 +1,9 @@
-import { createStore } from 'zustand/vanilla';
-import { CHANNEL_SHARDS } from '../config/limits';
-import { isFlag, isNumber, isText, mapOf, optional, shape } from '../utils/shape';
-import { hashOf } from '../utils/text';
+import { CHANNEL_SHARDS } from '../../config/limits';
+import { hashOf } from '../../utils/text';
+import { isFlag, isNumber, isText, mapOf, optional, shape } from '../../utils/validators';
 
 const UNKNOWN = { failCount: 0 };
+const isTabRead = optional(shape({ at: isNumber, newestAt: isNumber, reachesTo: optional(isNumber) }));
 const isInfo = shape({
   title: optional(isText),
   avatarUrl: optional(isText),
@@ -11,12 +11,21 @@ const isInfo = shape({
   pageCheckedAt: optional(isNumber),
   failCount: isNumber,
   isGone: optional(isFlag),
+  cause: optional(isText),
   isMembersDue: optional(isFlag),
+  areStreamsKnown: optional(isFlag),
+  uploadsADay: optional(isNumber),
+  knownFrom: optional(isNumber),
+  holeFrom: optional(isNumber),
+  newestAt: optional(isNumber),
+  hasLostUploads: optional(isFlag),
+  videosTab: isTabRead,
+  streamsTab: isTabRead,
 });
 
 // What this device knows of each channel: its name, its avatar and how fetching it has gone.
-export function createChannelInfoStore({ vault }) {
-  const store = createStore(() => ({ revision: 0, names: 0 }));
+export function createChannelInfoStore({ makeStore, storage }) {
+  const store = makeStore({ revision: 0, names: 0 });
   const shards = Array.from({ length: CHANNEL_SHARDS }, () => ({}));
   const infos = new Map();
 
@@ -32,7 +41,7 @@ export function createChannelInfoStore({ vault }) {
     return number;
   }
   const save = (number) =>
-    vault.write(`channels/${number}`, () =>
+    storage.write(`channels/${number}`, () =>
       Object.keys(shards[number]).length ? shards[number] : undefined,
     );
   const get = (id) => infos.get(id) ?? UNKNOWN;
@@ -45,6 +54,7 @@ export function createChannelInfoStore({ vault }) {
     unsaved.add(put(id, { ...get(id), ...changes }));
   }
   function announce() {
+    if (!unsaved.size && !hasNewNames) return;
     unsaved.forEach(save);
     unsaved.clear();
     const names = hasNewNames ? 1 : 0;
@@ -60,7 +70,7 @@ export function createChannelInfoStore({ vault }) {
     ids: () => [...infos.keys()],
     remove: (id) => save(put(id, undefined)),
     async load() {
-      const values = await vault.read(vault.keysUnder('channels/'), mapOf(isInfo));
+      const values = await storage.read(storage.keysUnder('channels/'), mapOf(isInfo));
       for (const value of values) for (const [id, info] of Object.entries(value ?? {})) put(id, info);
       hasNewNames = true;
       announce();

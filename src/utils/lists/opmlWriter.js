@@ -1,9 +1,8 @@
 import escape from 'lodash/escape';
-import { channelUrl, feedPath, PLATFORM_ORIGIN } from '../config/platform';
-import { cleanLine } from './text';
+import { channelUrl, feedPath, PLATFORM_ORIGIN } from '../../config/platform';
+import { cleanLine } from '../text';
 
-// A bare U+FFFD reads as a sign of the wrong encoding.
-const xml = (text) => escape(cleanLine(text)).replace(/\ufffd/g, '&#xFFFD;');
+const xml = (text) => escape(cleanLine(text));
 
 const outline = ({ id, title, customTitle }) =>
   `<outline type="rss" text="${xml(customTitle || title)}" title="${xml(title)}" ` +

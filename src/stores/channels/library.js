@@ -1,20 +1,14 @@
-import { isApproved, maySee } from '../rules/access';
-import { byName, NO_FOLDER } from '../rules/feedList';
-import { freeChannelIds } from '../rules/plan';
-import { firstAdultOf } from '../rules/profiles';
-import { fetchStateOf } from '../rules/refresh';
-import { isNewTo, isWatched } from '../rules/unwatched';
-import { surplusOf } from '../rules/videos';
-import { memoLast } from '../utils/memo';
-
-const oneForEachProfile = (compute) => {
-  const memos = new Map();
-  return (profileId, ...rest) =>
-    (memos.get(profileId) ?? memos.set(profileId, memoLast(compute)).get(profileId))(profileId, ...rest);
-};
+import { isApproved } from '../../rules/family/access';
+import { freeChannelIds } from '../../rules/family/plan';
+import { firstAdultOf } from '../../rules/family/profiles';
+import { byName, NO_FOLDER } from '../../rules/feed/feedList';
+import { surplusOf } from '../../rules/feed/keeping';
+import { fetchStateOf } from '../../rules/feed/refresh';
+import { isNewTo } from '../../rules/feed/unwatched';
+import { memoEach, memoLast } from '../../utils/memo';
 
 // Questions about who follows what. Everything here is derived, and remembered until its inputs change.
-export function createLibraryStore({ records, profiles, premium, channelInfo, videos }) {
+export function createLibrary({ records, profiles, premium, channelInfo, videos }) {
   const subscriptionsOf = (profileId) => records.table('subscription', profileId);
   const revision = () => records.revision('subscription');
 
@@ -30,14 +24,14 @@ export function createLibraryStore({ records, profiles, premium, channelInfo, vi
     channelInfo.get(id).title || subscriptionsOf(profileId).get(id)?.title || id;
   const nameOf = (profileId, id) => subscriptionsOf(profileId).get(id)?.customTitle || titleOf(profileId, id);
 
-  const foldersAt = oneForEachProfile((profileId) =>
+  const foldersAt = memoEach((profileId) =>
     [...records.table('folder', profileId)]
       .map(([id, { name, order }]) => ({ id, name, order }))
       .sort((a, b) => a.order - b.order),
   );
   const foldersOf = (profileId) => foldersAt(profileId, records.revision('folder'));
 
-  const channelsAt = oneForEachProfile((profileId, isKid) =>
+  const channelsAt = memoEach((profileId, isKid) =>
     byName(
       [...subscriptionsOf(profileId)]
         .filter(([, subscription]) => isApproved(subscription, isKid))
@@ -59,34 +53,23 @@ export function createLibraryStore({ records, profiles, premium, channelInfo, vi
       channelInfo.store.getState().names,
     );
 
-  const viewerAt = memoLast((profileId, standing, hideShorts, hideMembersOnly) => ({
-    profileId,
-    standing,
-    hideShorts,
-    hideMembersOnly,
-    subscriptions: subscriptionsOf(profileId),
-  }));
-  function viewer() {
-    const { hideShorts, hideMembersOnly } = profiles.preferences();
-    return viewerAt(profiles.activeId(), profiles.standing(), hideShorts, hideMembersOnly, revision());
-  }
-
-  const isNeeded = (video) =>
-    profiles.all().some(({ id }) => {
-      const subscription = subscriptionsOf(id).get(video.channelId);
-      const isUnwatched =
-        subscription &&
-        isNewTo(video, subscription) &&
-        !isWatched(records.table('watched', id).get(video.id));
-      return (
-        isUnwatched || records.table('later', id).has(video.id) || records.table('opened', id).has(video.id)
-      );
-    });
+  // Each profile that follows a channel, with its preferences and marks.
+  const followersOf = (channelId) =>
+    profiles
+      .all()
+      .filter(({ id }) => subscriptionsOf(id).has(channelId))
+      .map(({ id }) => ({
+        ...profiles.preferencesFor(id),
+        subscription: subscriptionsOf(id).get(channelId),
+        watched: records.table('watched', id),
+        later: records.table('later', id),
+        opened: records.table('opened', id),
+      }));
 
   // While any record is unreadable, nobody can say what is unwanted.
   function purge() {
     const ids = followed();
-    if (records.isComplete() && videos.store.getState().isLoaded) videos.keepOnly((id) => ids.has(id));
+    if (records.isReadable() && videos.store.getState().isLoaded) videos.keepOnly((id) => ids.has(id));
   }
   records.store.subscribe((state, before) => state.subscription !== before.subscription && purge());
 
@@ -97,9 +80,13 @@ export function createLibraryStore({ records, profiles, premium, channelInfo, vi
     nameOf,
     foldersOf,
     channelsOf,
-    viewer,
-    purge,
-    maySee: (video) => maySee(video, viewer()),
+    followersOf,
+    isNew: (profileId, video) =>
+      subscriptionsOf(profileId).has(video.channelId) &&
+      isNewTo(video, subscriptionsOf(profileId).get(video.channelId)),
+    start: purge,
+    // A fetch that ends after the last unfollow leaves nothing behind.
+    noteAbout: (id, changes) => followed().has(id) && channelInfo.update(id, changes),
     follows: (profileId, id) =>
       isApproved(subscriptionsOf(profileId).get(id), profiles.get(profileId)?.isKid),
     statusOf: (id) => (refreshable().has(id) ? fetchStateOf(channelInfo.get(id)) : 'needsPremium'),
@@ -107,7 +94,7 @@ export function createLibraryStore({ records, profiles, premium, channelInfo, vi
       videos.ingest(channelId, entries, {
         isArrival,
         isWanted: () => followed().has(channelId),
-        surplusIn: (all) => (records.isComplete() ? surplusOf(all, isNeeded) : []),
+        surplusIn: (all) => (records.isReadable() ? surplusOf(all, followersOf(channelId)) : []),
       }),
   };
 }

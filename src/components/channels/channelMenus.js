@@ -1,4 +1,5 @@
 import { FOLDER_NAME_MAX } from '../../config/limits';
+import { hidesStreams } from '../../rules/family/access';
 import { cleanLine } from '../../utils/text';
 
 function askFolderName({ channels, overlay }, t, profileId, folder) {
@@ -43,6 +44,17 @@ export async function createFolder(app, t, profileId) {
   if (name) app.channels.createFolder(profileId, name);
 }
 
+export async function offerImport({ overlay, transfer }, t, profileId) {
+  const buttons = [{ testID: 'import-pick', title: t('import.pick'), value: true }];
+  const question = {
+    icon: 'download-outline',
+    title: t('import.title'),
+    text: `${t('import.note')}\n\n${t('import.steps')}`,
+    buttons,
+  };
+  if (await overlay.ask(question)) transfer.importInto(profileId);
+}
+
 export const confirmDanger = (overlay, { title, text, action }) =>
   overlay.ask({
     icon: 'trash-outline',
@@ -73,8 +85,13 @@ export function showFolderMenu(app, t, profileId, folder) {
   });
 }
 
-export function showChannelMenu(app, t, profileId, channel) {
-  const { channels, library, overlay } = app;
+// `first` are options to put before the channel's own.
+export function showChannelMenu(app, t, profileId, channel, first = []) {
+  const { channels, library, overlay, profiles } = app;
+  const preferences = profiles.preferencesFor(profileId);
+  const hides = hidesStreams(library.subscriptionsOf(profileId).get(channel.id), preferences);
+  const toggleStreams = () =>
+    channels.setHidesStreams(profileId, channel.id, !hides === preferences.hideStreams ? null : !hides);
   async function rename() {
     const input = { label: t('channels.name'), value: channel.name };
     const name = await overlay.ask({
@@ -106,8 +123,15 @@ export function showChannelMenu(app, t, profileId, channel) {
   overlay.showSheet({
     title: channel.name,
     options: [
+      ...first,
       { icon: 'pencil-outline', title: t('channels.rename'), onPress: rename },
       { icon: 'folder-outline', title: t('channels.move'), onPress: move },
+      {
+        testID: 'menu-streams',
+        icon: 'radio-outline',
+        title: t(hides ? 'channels.showStreams' : 'channels.hideStreams'),
+        onPress: toggleStreams,
+      },
       { icon: 'trash-outline', tone: 'danger', title: t('channels.unfollow'), onPress: unfollow },
     ],
   });
