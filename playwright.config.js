@@ -7,5 +7,11 @@ module.exports = {
   timeout: 120000,
   expect: { timeout: 10000 },
   reporter: 'dot',
-  use: { launchOptions, viewport: { width: 390, height: 844 }, locale: 'en-GB', actionTimeout: 15000 },
+  use: {
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 15000,
+  },
 };

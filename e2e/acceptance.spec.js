@@ -44,7 +44,7 @@ test('check 4: stopped at 4:12, a video reopens there', async ({ me }) => {
   await me.page.reload();
   await me.play('slowloaf000');
   expect(await me.inPlayer((player) => player.playerVars.start)).toBe(252);
-  await me.button('Start over').click();
+  await me.tap(me.button('Start over'));
   await expect.poll(me.time).toBeLessThan(20);
 });
 
@@ -52,7 +52,7 @@ test('check 5: "12:30" in a description seeks to 750 s', async ({ me }) => {
   await me.follow('slowloaf');
   await me.play('slowloaf000');
   await me.inPlayer((player) => player.pauseVideo());
-  await me.at('description').getByText('12:30', { exact: true }).click();
+  await me.tap(me.at('player').getByText('12:30', { exact: true }));
   await expect.poll(me.time).toBe(750);
   await expect(me.at('chapter-750')).toHaveAttribute('aria-current', 'true');
 });

@@ -3,7 +3,18 @@ const { expect } = require('@playwright/test');
 // What a person does with the app, in the words of its screens.
 exports.personAt = (page) => {
   const at = (id) => page.getByTestId(id);
-  const press = (id) => at(id).click();
+  // The app ignores a tap that comes within 400 ms of the last.
+  let tappedAt = 0;
+  let actions = 0;
+  const settled = () => page.waitForTimeout(Math.max(0, tappedAt + 420 - Date.now()));
+  async function tap(target, options) {
+    await settled();
+    await target.click(options);
+    tappedAt = Date.now();
+    actions++;
+  }
+  // Screens further back in a stack stay in the page, hidden.
+  const press = (id) => tap(at(id).filter({ visible: true }));
   const button = (name) => page.getByRole('button', { name, exact: true });
   const frame = async () => (await at('embed').elementHandle()).contentFrame();
 
@@ -22,11 +33,24 @@ exports.personAt = (page) => {
   const person = {
     page,
     at,
+    tap,
+    settled,
     press,
     button,
     type,
     sum,
     passCheck,
+    // How many taps and swipes there have been.
+    actions: () => actions,
+    async swipe(videoId, from, to) {
+      const y = (await at(`video-${videoId}`).boundingBox()).y + 30;
+      await page.mouse.move(from, y);
+      await page.mouse.down();
+      await page.mouse.move(to, y, { steps: 12 });
+      await page.mouse.up();
+      tappedAt = Date.now();
+      actions++;
+    },
     rows: () => page.locator('[data-testid^="video-"]'),
     // The list reuses its elements, so their order on screen is not their order in the page.
     rowIds: () =>

@@ -1,4 +1,6 @@
+const { execFile } = require('node:child_process');
 const http = require('node:http');
+const { promisify } = require('node:util');
 const { expect, test } = require('@playwright/test');
 const { createRelay } = require('../dev/relay');
 const { serve } = require('../dev/serve');
@@ -51,4 +53,22 @@ test('the relay takes only GETs for platform paths from loopback names, and foll
   expect(strayed).toEqual([]);
   await site.close();
   [upstream, elsewhere].forEach((server) => server.close());
+});
+
+test('the live check reads every kind of answer from the stand-in, and has no address of its own', async () => {
+  const standIn = createStandIn();
+  const site = await serve(standIn.answer);
+  const run = (...args) =>
+    promisify(execFile)(process.execPath, [require.resolve('../dev/checkLive'), ...args]).catch(
+      (error) => error,
+    );
+  const address = `${site.url}/platform`;
+  expect((await run(address, '@slowloaf')).stdout.match(/^ok /gm)).toHaveLength(12);
+  standIn.channel('slowloaf').uploads = '<html>New design</html>';
+  expect(await run(address, '@slowloaf')).toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining('FAIL Videos tab'),
+  });
+  expect((await run()).code).toBe(2);
+  await site.close();
 });

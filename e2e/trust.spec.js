@@ -45,7 +45,7 @@ test('a second tab takes over, and the first loses nothing', async ({ me, page }
   await second.page.goto(page.url());
   await second.menu('slowloaf000', 'watched');
   await expect(page.getByText('Open in another tab')).toBeVisible();
-  await me.button('Use it here').click();
+  await me.tap(me.button('Use it here'));
   await expect.poll(me.rowIds).toEqual(['slowloaf001', 'slowloaf003']);
 });
 
@@ -64,6 +64,23 @@ test('full storage is shown, and the mark is saved once there is room', async ({
   await expect(page.getByText('Couldn’t save your latest changes')).toHaveCount(0);
   await page.reload();
   await expect.poll(me.rowIds).toEqual(['slowloaf001', 'slowloaf003']);
+});
+
+test('a backup downloads, and Welcome on a new device restores it', async ({ me, page, browser }) => {
+  await me.follow('slowloaf');
+  await me.menu('slowloaf000', 'watched');
+  await me.openSettings();
+  const [download] = await Promise.all([page.waitForEvent('download'), me.press('settings-backup')]);
+  const other = personAt(await browser.newPage());
+  await other.page.goto(page.url());
+  const [chooser] = await Promise.all([
+    other.page.waitForEvent('filechooser'),
+    other.press('welcome-restore'),
+  ]);
+  await chooser.setFiles(await download.path());
+  await expect(other.at('restore-report')).toContainText('Added 1 channel, 1 watched mark.');
+  await expect.poll(other.rowIds).toEqual(['slowloaf001', 'slowloaf003']);
+  await other.page.close();
 });
 
 test('sync writes one file in the picked folder, and merges it at launch', async ({ me, page }) => {
