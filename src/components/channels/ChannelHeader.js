@@ -24,7 +24,7 @@ export function ChannelHeader() {
       return {
         channel: library.channelsOf(profiles.activeId()).find(({ id }) => id === channelId),
         url: channelInfo.get(channelId).avatarUrl,
-        count: views.unwatchedOf(channelId).length,
+        count: views.unwatchedCountOf(channelId),
         isChild: profiles.isChild(),
         isPlaying: Boolean(player.store.getState().playSession),
       };

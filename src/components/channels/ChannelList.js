@@ -57,7 +57,7 @@ function ChannelRow({ profileId, channel, isEditable, isManaged }) {
   const { status, url, count } = useAppState(({ library, channelInfo, views }) => ({
     status: library.statusOf(channel.id),
     url: channelInfo.get(channel.id).avatarUrl,
-    count: isManaged ? 0 : views.unwatchedOf(channel.id).length,
+    count: isManaged ? 0 : views.unwatchedCountOf(channel.id),
   }));
   const showMenu = () => showChannelMenu(app, t, profileId, channel);
   return (

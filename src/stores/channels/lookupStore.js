@@ -71,8 +71,8 @@ export function createLookupStore({
   // Otherwise a follow that adds no row would look as if it had failed. An empty list says so itself.
   function tellIfQuiet(id, title) {
     if (doubts.list().some((doubt) => doubt.id === id)) return;
-    const recent = views.recent();
-    if (!recent.length || recent.some((video) => video.channelId === id)) return;
+    const hasNews = views.ofChannel(id).some((video) => library.isNew(profiles.activeId(), video));
+    if (hasNews || !views.recent().length) return;
     overlay.toast({
       key: 'toast.quiet',
       values: { title },

@@ -65,10 +65,8 @@ export function createFeedStore({
   const chips = () => (view() === 'channel' ? NONE : chipsAt(channels(), folders()));
   const folderId = () => chips().find(({ id }) => id === store.getState().folderId)?.id ?? null;
 
-  const channelIn = liveFilter();
-  const channelRule = memoLast((channelId) => (video) => video.channelId === channelId);
   function unsearched() {
-    if (view() === 'channel') return channelIn(views.all(), channelRule(store.getState().channelId));
+    if (view() === 'channel') return views.ofChannel(store.getState().channelId);
     return folderId() ? (byFolder().get(folderId()) ?? NONE) : views[view()]();
   }
   const [searchView, searchAll] = [search.filter(), search.filter()];

@@ -1,12 +1,16 @@
+import countBy from 'lodash/countBy';
 import { HISTORY_CAP } from '../../config/limits';
 import { maySee } from '../../rules/family/access';
 import { isNewTo, isWatched } from '../../rules/feed/unwatched';
 import { videoFromNote } from '../../rules/feed/videos';
 import { memoLast } from '../../utils/memo';
 import { compareText } from '../../utils/text';
-import { liveFilter, liveGroups } from '../videos/liveList';
+import { liveFilter, liveGroups, versionIn } from '../videos/liveList';
 
 const NONE = [];
+
+const isRecent = (video, viewer) =>
+  maySee(video, viewer) && isNewTo(video, viewer.subscriptions.get(video.channelId));
 
 // The active profile's views, newest first. Never stored: videos, subscriptions and marks are the truth.
 export function createViews({ records, profiles, access, videos }) {
@@ -24,29 +28,24 @@ export function createViews({ records, profiles, access, videos }) {
     };
   }
 
-  // The stored videos that pass a test of the viewer. One that two channels list is shown once.
+  // The stored videos that pass a test of the viewer. One that two channels list is shown once, as the first copy
+  // that passes. So a test that depends on the channel belongs here, and not in a filter of another view.
   function viewOf(isShownTo) {
     const [shownIn, savedChanges] = [liveFilter(), changesOf('later')];
-    const ruleAt = memoLast((viewer, { isFirstCopy }) => {
-      const isShown = (video) => isShownTo(video, viewer);
+    const ruleAt = memoLast((viewer, channelId, { isFirstCopy }) => {
+      const isShown = (video) => isShownTo(video, viewer, channelId);
       return (video) => isShown(video) && isFirstCopy(video, isShown);
     });
-    return () => {
+    return (channelId) => {
       const viewer = access.viewer();
-      const rule = ruleAt(viewer, index(), index().repeatsRevision());
+      const rule = ruleAt(viewer, channelId, index(), index().repeatsRevision());
       return shownIn(sorted(), rule, viewer.hidesNoise ? savedChanges() : NONE);
     };
   }
   const all = viewOf((video, viewer) => maySee(video, viewer));
   const noise = viewOf((video, viewer) => !maySee(video, viewer) && maySee(video, viewer, true));
-
-  const recentIn = liveFilter();
-  const recentRule = memoLast(
-    ({ subscriptions }) =>
-      (video) =>
-        isNewTo(video, subscriptions.get(video.channelId)),
-  );
-  const recent = () => recentIn(all(), recentRule(access.viewer()));
+  const recent = viewOf(isRecent);
+  const ofChannel = viewOf((video, viewer, id) => video.channelId === id && maySee(video, viewer));
 
   // Gives a function that narrows a list to the videos whose record of this kind passes a test.
   function narrowedBy(kind, keeps) {
@@ -77,15 +76,31 @@ export function createViews({ records, profiles, access, videos }) {
 
   const byChannel = liveGroups();
   const channelOf = (video) => video.channelId;
+  // A video that two channels list has one row, and counts for both.
+  const otherCopiesAt = memoLast((list, viewer) => {
+    const isListed = (video) => versionIn(list, video);
+    const copies = index()
+      .repeated()
+      .filter((each) => each.some(isListed))
+      .flat();
+    return countBy(
+      copies.filter((copy) => !isListed(copy) && isRecent(copy, viewer)),
+      channelOf,
+    );
+  });
+  const unwatchedCountOf = (channelId) =>
+    (byChannel(unwatched(), channelOf).get(channelId) ?? NONE).length +
+    (otherCopiesAt(unwatched(), access.viewer())[channelId] ?? 0);
 
   return {
     all,
+    ofChannel,
     recent,
     unwatched,
     later: notedView('later', Infinity),
     history: notedView('opened', HISTORY_CAP),
     // What muted words and the stream filter hide from an adult.
     hidden: () => (access.viewer().hidesNoise ? noise() : NONE),
-    unwatchedOf: (channelId) => byChannel(unwatched(), channelOf).get(channelId) ?? NONE,
+    unwatchedCountOf,
   };
 }

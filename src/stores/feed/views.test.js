@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import xor from 'lodash/xor';
 import { channelIdOf } from '../../../dev/standIn/channels';
+import { DAY_MS } from '../../config/limits';
 import { idsOf, phoneFollowing, settle } from '../../../test/phone';
 import { burst, countRequests, upload } from '../../../test/uploads';
 
@@ -102,6 +103,34 @@ test('a folder narrows the list, bulk marks and Next, and its emptiness is not "
   expect([phone.unwatched().length, feed.emptyReason()]).toEqual([3, 'folder']);
   channels.deleteFolder('me', feed.folderId());
   expect([feed.items().length, channels.folderFault('me', ' no FOLDER')]).toEqual([3, 'nameTaken']);
+});
+
+test('a video that two channels list is on both their pages, and counts for both', async () => {
+  const phone = await phoneFollowing('benchnotes', 'slowloaf');
+  const { feed, marks, refresh, views } = phone.app;
+  const shared = upload(phone, 'slowloaf');
+  upload(phone, 'benchnotes', shared);
+  await refresh.run();
+  const pages = () =>
+    ['benchnotes', 'slowloaf'].map(channelIdOf).map((id) => {
+      feed.openChannel(id);
+      return [feed.items()[0].id, views.unwatchedCountOf(id)];
+    });
+  expect([phone.unwatched().length, ...pages()]).toEqual([7, [shared.id, 4], [shared.id, 4]]);
+  marks.setWatched([shared], true);
+  expect([phone.unwatched().length, ...pages()]).toEqual([6, [shared.id, 3], [shared.id, 3]]);
+});
+
+test('an unwatched video stays when a second channel that lists it is followed much later', async () => {
+  const phone = await phoneFollowing('slowloaf');
+  const shared = upload(phone, 'slowloaf');
+  upload(phone, 'benchnotes', shared);
+  await phone.app.refresh.run();
+  const before = phone.unwatched();
+  phone.clock.wall += 30 * DAY_MS;
+  await phone.follow('benchnotes');
+  expect([before[0], phone.unwatched()]).toEqual([shared.id, before]);
+  expect(phone.app.views.unwatchedCountOf(channelIdOf('benchnotes'))).toBe(0);
 });
 
 test('any run of filters, saves, marks and uploads agrees with a naive model', async () => {

@@ -36,6 +36,8 @@ export function createVideoIndex(videos) {
         video.id,
         copiesOf(video.id).filter((copy) => copy !== video),
       ),
+    // The copies of each video that has several.
+    repeated: () => [...repeats.values()],
     // Grows whenever the answers of `isFirstCopy` may have changed.
     repeatsRevision: () => repeatsRevision,
     isFirstCopy: (video, isShown) =>
