@@ -75,6 +75,7 @@ test('setting up keeps what was done when it is left midway, and a sibling gets 
   await doing(() => [false, true].forEach(phone.foreground.set));
   await passSum();
   await pressEach('setup-next', 'limit-30', 'pin-skip', 'setup-another');
+  expect(screen.getByTestId('profile-name')).toHaveDisplayValue('');
   await type('profile-name', 'Leo', { submits: false });
   await pressEach('setup-next', 'same-Mia', `choice-${second.id}`, 'also-Mia', 'add-follow', 'tab-feed');
   const { profiles, library } = phone.app;

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import { Platform } from 'react-native';
 import { channelIdOf } from '../dev/standIn/channels';
+import suggestions from '../src/data/suggestedChannels.json';
 import { biometricsService } from '../src/services/biometricsService';
 import { phoneFollowing } from './phone';
 import {
@@ -197,6 +198,50 @@ test('a parent who leaves to copy a link comes back to the same page; leaving th
   await press('tab-settings');
   await passSum();
   expect([has('settings'), has('add-input')]).toEqual([true, false]);
+});
+
+test.each([
+  ['a new child', ['settings-profiles', 'profile-setup'], 'profile-name'],
+  ['a new profile', ['settings-profiles', 'profile-add'], 'profile-name'],
+  ['a muted word', ['settings-muted'], 'muted-input'],
+  ['a channel', ['settings-profiles', 'edit-Ada', 'profile-channels', 'managed-add'], 'add-input'],
+])('what was typed for %s outlasts a new check, but not leaving its page', async (name, path, field) => {
+  const phone = await childHolding();
+  await press('tab-settings');
+  await passSum();
+  for (const id of path) await press(id);
+  await type(field, 'Mia', { submits: false });
+  await doing(() => [false, true].forEach(phone.foreground.set));
+  expect(has(field)).toBe(false);
+  await passSum();
+  expect(screen.getByTestId(field)).toHaveDisplayValue('Mia');
+  await press('back');
+  if (screen.queryByText('Discard changes')) await pressText('Discard changes');
+  await press(path.at(-1));
+  expect(screen.getByTestId(field)).toHaveDisplayValue('');
+});
+
+test('ticked suggestions outlast a new check, and half a PIN does not', async () => {
+  const phone = await childHolding();
+  async function leaveAndPass() {
+    await doing(() => [false, true].forEach(phone.foreground.set));
+    await passSum();
+  }
+  const [{ id }] = suggestions.KIDS;
+  await press('add-channel');
+  await passSum();
+  await pressText('Suggested');
+  await press(`tick-${id}`);
+  await leaveAndPass();
+  await press('add-ticked');
+  expect(phone.app.library.followed().has(id)).toBe(true);
+
+  await press('tab-settings');
+  await passSum();
+  await press('settings-pin');
+  await type('pin-new', '04', { submits: false });
+  await leaveAndPass();
+  expect(screen.getByTestId('pin-new')).toHaveDisplayValue('');
 });
 
 test('switching to a child that came from elsewhere urges a PIN once', async () => {

@@ -1,17 +1,19 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
 import { ParentCheck } from '../components/parent/ParentCheck';
 import { PinSetup } from '../components/parent/PinSetup';
 import { RecoveryCode } from '../components/parent/RecoveryCode';
 import { useApp, useAppValue } from '../context/appContext';
+import { DraftsContext } from '../context/useDraft';
 
 // The one way into a protected area. Its children are mounted only while it has the focus and the pass.
 export function Guard({ area, onBack, children }) {
   const { t } = useTranslation();
   const { parentSession, parentCheck } = useApp();
   const isFocused = useIsFocused();
+  const [drafts] = useState(() => new Map());
   useLayoutEffect(
     () => (isFocused ? parentSession.enter(area) : undefined),
     [parentSession, area, isFocused],
@@ -24,7 +26,7 @@ export function Guard({ area, onBack, children }) {
   });
 
   if (!isFocused || step === 'elsewhere') return null;
-  if (step === 'open') return children;
+  if (step === 'open') return <DraftsContext value={drafts}>{children}</DraftsContext>;
   return (
     <Screen title={t(`${step}.title`)} onBack={onBack}>
       {step === 'check' && <ParentCheck />}

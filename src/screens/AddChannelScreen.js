@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FindChannel } from '../components/channels/FindChannel';
 import { AlsoFor } from '../components/channels/Siblings';
@@ -8,6 +7,7 @@ import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { Segments } from '../components/common/Segments';
 import { useApp, useAppValue } from '../context/appContext';
+import { useDraft } from '../context/useDraft';
 import { usePaywall } from '../context/usePaywall';
 import { withinLimit } from '../rules/family/plan';
 
@@ -18,9 +18,9 @@ export function AddChannelScreen({ navigation, route: { params = {} } }) {
   const openPaywall = usePaywall();
   const profileId = params.profileId ?? profiles.activeId();
   const profile = useAppValue(() => profiles.get(profileId));
-  const [tab, setTab] = useState(params.tab ?? 'find');
-  const [ticked, setTicked] = useState([]);
-  const [alsoFor, setAlsoFor] = useState([]);
+  const [tab, setTab] = useDraft('tab', params.tab ?? 'find');
+  const [ticked, setTicked] = useDraft('ticked', []);
+  const [alsoFor, setAlsoFor] = useDraft('alsoFor', []);
 
   function finish(attempt, { stays } = {}) {
     const outcome = attempt();

@@ -7,13 +7,14 @@ import { Screen } from '../components/common/Screen';
 import { Txt } from '../components/common/Txt';
 import { MUTED_PHRASE_MAX } from '../config/limits';
 import { useApp, useAppValue } from '../context/appContext';
+import { useDraft } from '../context/useDraft';
 
 export function MutedWordsScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { mutedWords, profiles } = useApp();
   const { profileId } = params;
   const phrases = useAppValue(() => mutedWords.of(profileId));
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft('phrase', '');
   const [fault, setFault] = useState(null);
 
   function add() {

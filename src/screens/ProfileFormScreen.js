@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { urgePin } from '../components/parent/urgePin';
 import { PROFILE_NAME_MAX } from '../config/limits';
 import { useApp } from '../context/appContext';
 import { useBack } from '../context/useBack';
+import { useDraft } from '../context/useDraft';
 import { usePaywall } from '../context/usePaywall';
 import { unusedLook } from '../rules/family/avatars';
 
@@ -28,15 +30,16 @@ export function ProfileFormScreen({ navigation, route: { params } }) {
         ...unusedLook(profiles.all()),
       },
   );
-  const [draft, setDraft] = useState(initial);
-  const [keptIds, setKeptIds] = useState([]);
+  const [changes, setChanges] = useDraft('changes', {});
+  const [keptIds, setKeptIds] = useDraft('kept', []);
+  const draft = { ...initial, ...changes };
   const [fault, setFault] = useState(null);
   const becomesKid = draft.isKid && !before?.isKid;
   const channels = before && becomesKid ? library.channelsOf(before.id) : [];
 
-  function change(changes) {
+  function change(more) {
     setFault(null);
-    setDraft({ ...draft, ...changes });
+    setChanges({ ...changes, ...more });
   }
 
   function confirmKindChange() {
@@ -71,7 +74,7 @@ export function ProfileFormScreen({ navigation, route: { params } }) {
       title: t('profile.discardTitle'),
       buttons: [{ kind: 'danger', title: t('profile.discard'), value: true }],
     };
-    if (draft === initial || (await overlay.ask(question))) navigation.goBack();
+    if (isEmpty(changes) || (await overlay.ask(question))) navigation.goBack();
   }
 
   useBack(useIsFocused(), leave);

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp, useAppState } from '../../context/appContext';
+import { useDraft } from '../../context/useDraft';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Field } from '../common/Field';
@@ -15,7 +15,7 @@ export function FindChannel({ profileId, onFollow }) {
   const state = useAppState(() => lookup.store.getState());
   const { isBusy, preview, problem, linkKind } = state.isChosen ? {} : state;
   const { results } = state;
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft('query', '');
 
   const find = (input) => input.trim() && lookup.find(profileId, input);
   async function paste() {

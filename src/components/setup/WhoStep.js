@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROFILE_NAME_MAX } from '../../config/limits';
 import { useApp } from '../../context/appContext';
+import { useDraft } from '../../context/useDraft';
 import { unusedLook } from '../../rules/family/avatars';
 import { cleanLine } from '../../utils/text';
 import { Field } from '../common/Field';
@@ -13,18 +14,20 @@ import { SetupStep } from './SetupStep';
 export function WhoStep({ profile, onBack, onNext }) {
   const { t } = useTranslation();
   const { family, profiles } = useApp();
-  const [draft, setDraft] = useState(
-    () => profile ?? { name: '', isKid: true, ...unusedLook(profiles.all()) },
-  );
-  const [style, setStyle] = useState(profile ? profiles.preferencesFor(profile.id).style : 'list');
+  const [changes, setChanges] = useDraft(`changes to ${profile?.id}`, {});
+  const before = profile
+    ? { ...profile, style: profiles.preferencesFor(profile.id).style }
+    : { name: '', isKid: true, style: 'list', ...unusedLook(profiles.all()) };
+  const { style, ...draft } = { ...before, ...changes };
   const [fault, setFault] = useState(null);
-  const change = (changes) => setDraft({ ...draft, ...changes });
+  const change = (more) => setChanges({ ...changes, ...more });
 
   function save() {
     const outcome = family.save(draft);
     if (outcome !== 'saved') return setFault(outcome);
     const { id } = profiles.all().find(({ name }) => name === cleanLine(draft.name));
     family.setPreference(id, 'style', style);
+    setChanges({});
     onNext({ profileId: id });
   }
 
@@ -36,7 +39,7 @@ export function WhoStep({ profile, onBack, onNext }) {
       title={t(`setup.${name}`)}
       note={t(`setup.${name}Note`)}
       isTicked={style === name}
-      onChange={() => setStyle(name)}
+      onChange={() => change({ style: name })}
     />
   );
   return (
