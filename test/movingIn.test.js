@@ -22,6 +22,7 @@ test('an import from Welcome follows what fits, finishes after buying, and can s
     /5 added\. 6 over the free limit\. Left out: A course \(a playlist\)/,
   );
   await press('import-upgrade');
+  expect([has('paywall'), has('import-report')]).toEqual([true, false]);
   await buy();
   expect([has('paywall'), phone.app.library.followed().size]).toEqual([false, 11]);
   const count = phone.unwatched().length;

@@ -41,7 +41,8 @@ export function TabBar({ state, navigation, relaunch }) {
   const isFlat = useIsShortWindow();
   const current = state.routes[state.index];
   const isOnlyVideo = useAppValue(({ player }) => player.isOnlyVideo());
-  const isOnFeed = current.name === 'FeedTab' && (getFocusedRouteNameFromRoute(current) ?? 'Feed') === 'Feed';
+  const page = getFocusedRouteNameFromRoute(current);
+  const isOnFeed = current.name === 'FeedTab' && (page ?? 'Feed') === 'Feed';
   const isOnPlayer = useAppValue(({ player }) => Boolean(player.store.getState().playSession)) && isOnFeed;
   // A channel's page belongs to the tab that opened it.
   const shownTab = useAppValue(
@@ -64,19 +65,14 @@ export function TabBar({ state, navigation, relaunch }) {
     if (route !== current) navigation.navigate(route.name);
   }
 
+  const upgrade = () =>
+    navigation.navigate(current.name, { screen: 'Paywall', params: { reason: 'channels' }, initial: false });
+
   return (
     <View>
       <Toast />
       {isOnFeed && !blockReason && !usesPictures && !isOnPlayer && <FeedNotices navigation={navigation} />}
-      <ImportNotice
-        onUpgrade={() =>
-          navigation.navigate(current.name, {
-            screen: 'Paywall',
-            params: { reason: 'channels' },
-            initial: false,
-          })
-        }
-      />
+      {page !== 'Paywall' && <ImportNotice onUpgrade={upgrade} />}
       <BackupNotice onSetPin={() => navigation.navigate('SettingsTab', { screen: 'Pin', initial: false })} />
       <Notices app={app} relaunch={relaunch} />
       {isShut || (isFlat && isOnPlayer) || (usesPictures && !hasPassed) ? (

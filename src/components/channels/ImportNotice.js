@@ -104,7 +104,7 @@ export function ImportNotice({ onUpgrade }) {
     <Banner
       testID="import-report"
       icon="checkmark-circle-outline"
-      title={t('import.done', { name: profileName })}
+      title={t(profiles.all().length > 1 ? 'import.doneFor' : 'import.done', { name: profileName })}
       text={summaryOf(report, leftOut, t)}
       below={actions}
     >
