@@ -6,7 +6,7 @@ import { HOUR_MS } from '../src/config/limits';
 import suggestions from '../src/data/suggestedChannels.json';
 import { idsOf, phoneFollowing } from './phone';
 import { loadPlayerPage } from './playerPage';
-import { doing, has, pageConfig, passSum, post, press, rowIds, show, tap, type } from './screen';
+import { doing, has, pageConfig, passSum, post, press, pressText, rowIds, show, tap, type } from './screen';
 import { markAll } from './uploads';
 
 const TIDE = channelIdOf('tidepoolclub');
@@ -90,6 +90,20 @@ test('setting up keeps what was done when it is left midway, and a sibling gets 
   await press('tab-profiles');
   await passSum();
   expect(has('switcher')).toBe(true);
+});
+
+test('a channel that was looked up during the setup is listed there', async () => {
+  const phone = await phoneFollowing();
+  await phone.buy();
+  await show(phone);
+  await press('welcome-child');
+  await passSum();
+  await type('profile-name', 'Mia', { submits: false });
+  await press('setup-next');
+  await pressText('Find another channel');
+  await type('add-input', '@tidepoolclub');
+  await press('add-follow');
+  expect(screen.getByTestId(`choice-${TIDE}`)).toHaveTextContent(/Tide Pool Club.*Following/);
 });
 
 test.each(['list', 'pictures'])(

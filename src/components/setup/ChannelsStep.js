@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import differenceBy from 'lodash/differenceBy';
 import { useTranslation } from 'react-i18next';
-import { useApp, useAppState } from '../../context/appContext';
+import { useApp, useAppValue } from '../../context/appContext';
+import suggestions from '../../data/suggestedChannels.json';
+import { ChannelChoices } from '../channels/ChannelChoices';
 import { SameChannelsAs } from '../channels/Siblings';
 import { Suggestions } from '../channels/Suggestions';
 import { WithChosenPreview } from '../channels/WithChosenPreview';
@@ -13,7 +16,9 @@ export function ChannelsStep({ profile, onBack, onNext }) {
   const navigation = useNavigation();
   const { channels, library, lookup } = useApp();
   const profileId = profile.id;
-  const tickedIds = useAppState(() => library.channelsOf(profileId).map(({ id }) => id));
+  const allowed = useAppValue(() => library.channelsOf(profileId));
+  const tickedIds = allowed.map(({ id }) => id);
+  const others = differenceBy(allowed, suggestions.KIDS, 'id');
   const tick = (channel, isTicked) =>
     isTicked ? lookup.followMany([profileId], [channel]) : channels.unfollow(profileId, channel.id);
   function follow(...args) {
@@ -38,6 +43,9 @@ export function ChannelsStep({ profile, onBack, onNext }) {
           title={t('setup.find')}
           onPress={() => navigation.navigate('AddChannel', { profileId })}
         />
+        {others.length > 0 && (
+          <ChannelChoices title={t('setup.others')} profileId={profileId} channels={others} />
+        )}
         <Suggestions profileId={profileId} tickedIds={tickedIds} onTick={tick} />
       </SetupStep>
     </WithChosenPreview>

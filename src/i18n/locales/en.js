@@ -663,6 +663,7 @@ export const en = {
   'setup.pictures': 'Doesn’t read yet',
   'setup.picturesNote': 'Big pictures and nothing else.',
   'setup.channels': 'What may {{name}} watch?',
+  'setup.others': 'Already allowed',
   'setup.find': 'Find another channel',
   'setup.withChannels_one': 'Continue with {{count}} channel',
   'setup.withChannels_other': 'Continue with {{count}} channels',
