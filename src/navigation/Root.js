@@ -10,7 +10,11 @@ import { AppContext, useApp, useAppState } from '../context/appContext';
 import { LookProvider, useColors } from '../context/look';
 import { Tabs } from './Tabs';
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // As on a phone, only text that says so can be selected. In a browser a double tap would otherwise select some.
+  shell: { flex: 1, userSelect: 'none' },
+});
 
 function Shell({ relaunch }) {
   const { parentSession } = useApp();
@@ -35,7 +39,7 @@ function Shell({ relaunch }) {
 
   return (
     <View
-      style={[styles.fill, { backgroundColor: isOnlyVideo ? colors.video : colors.background }]}
+      style={[styles.shell, { backgroundColor: isOnlyVideo ? colors.video : colors.background }]}
       onStartShouldSetResponderCapture={noteTouch}
     >
       <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} hidden={isOnlyVideo} />

@@ -75,7 +75,7 @@ export function Screen({ title, onBack, leading, actions, footer, isBare, testID
       <HeaderBar>
         {onBack && <BackButton onPress={onBack} />}
         {leading}
-        <Txt kind="heading" role="heading" numberOfLines={1} style={styles.title}>
+        <Txt kind="heading" role="heading" numberOfLines={2} style={styles.title}>
           {title}
         </Txt>
         {actions}
