@@ -35,7 +35,7 @@ export function FeedEmpty() {
   if (isKid && feed.view() === 'unwatched' && ['caughtUp', 'quiet', 'inDoubt'].includes(reason))
     return <ChannelPictures title={t(`empty.${reason}.title`)} />;
 
-  const seeAll = (title) => ({ title, onPress: () => feed.setView('all') });
+  const seeAll = (title) => ({ title, onPress: feed.showAll });
   const tryAgain = { title: t('feed.refresh'), onPress: () => refresh.run({ isManual: true }) };
   const action = {
     noChannels: { title: t('add.title'), onPress: () => navigation.navigate('AddChannel') },

@@ -34,7 +34,7 @@ function Matches() {
     search.store.getState().isScanning ? {} : { count: feed.matchCount(), more: feed.matchesOnlyInAll() },
   );
   const seeAll = count > 0 &&
-    more > 0 && { title: t('search.moreInAll', { count: more }), onPress: () => feed.setView('all') };
+    more > 0 && { title: t('search.moreInAll', { count: more }), onPress: feed.showAll };
   return (
     <Line text={count === undefined ? t('search.scanning') : t('search.count', { count })} action={seeAll} />
   );

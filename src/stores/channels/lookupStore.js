@@ -76,7 +76,7 @@ export function createLookupStore({
     overlay.toast({
       key: 'toast.quiet',
       values: { title },
-      link: { key: 'view.all', go: () => feed.setView('all') },
+      link: { key: 'view.all', go: feed.showAll },
     });
   }
 

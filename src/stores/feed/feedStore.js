@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 import { SEARCH_LONG_LIST } from '../../config/limits';
@@ -71,6 +72,7 @@ export function createFeedStore({
   }
   const [searchView, searchAll] = [search.filter(), search.filter()];
   const found = () => searchView(unsearched());
+  const countBeyond = memoLast((inAll, inView) => differenceBy(inAll, inView, 'id').length);
 
   const unheldRule = memoLast((held) => (video) => !held.has(video.id));
   const unheldIn = liveFilter();
@@ -154,7 +156,7 @@ export function createFeedStore({
     emptyReason: () => (items().length ? null : whyEmpty()),
     heldCount: () => found().length - unheld().length,
     matchCount: () => found().length,
-    matchesOnlyInAll: () => Math.max(0, searchAll(views.all()).length - found().length),
+    matchesOnlyInAll: () => countBeyond(searchAll(views.all()), found()),
     // The videos of the group that one is shown in, or all of them, in the order shown.
     groupOf(video) {
       if (!isGrouped()) return shown();
@@ -176,6 +178,8 @@ export function createFeedStore({
       return search.setQuery(query, isLong ? { isListed, isReversed: isReversed() } : {});
     },
     setView: (name) => toTop({ view: name, ...NO_CHANNEL }),
+    // Of every folder, since that is what an offer of more in All has counted.
+    showAll: () => toTop({ view: 'all', folderId: null, ...NO_CHANNEL }),
     // With nothing in the way of a channel that was just followed.
     showUnwatched() {
       search.close();

@@ -105,6 +105,22 @@ test('a folder narrows the list, bulk marks and Next, and its emptiness is not "
   expect([feed.items().length, channels.folderFault('me', ' no FOLDER')]).toEqual([3, 'nameTaken']);
 });
 
+test('further matches in All are counted and shown, from a folder or from the hidden videos', async () => {
+  const phone = await inSettings('slowloaf', 'benchnotes');
+  const { channels, feed, mutedWords, search } = phone.app;
+  channels.moveTo('me', channelIdOf('slowloaf'), 'Food');
+  feed.setFolder(feed.chips()[0].id);
+  await search.setQuery('plywood');
+  expect([feed.matchCount(), feed.matchesOnlyInAll()]).toEqual([0, 1]);
+  feed.showAll();
+  expect(idsOf(feed.items())).toEqual(['benchnot000']);
+
+  mutedWords.add('me', 'rye');
+  feed.setView('hidden');
+  await search.setQuery('slow loaf');
+  expect([feed.matchCount(), feed.matchesOnlyInAll()]).toEqual([1, 4]);
+});
+
 test('a video that two channels list is on both their pages, and counts for both', async () => {
   const phone = await phoneFollowing('benchnotes', 'slowloaf');
   const { feed, marks, refresh, views } = phone.app;
