@@ -72,7 +72,7 @@ export function createLookupStore({
   function tellIfQuiet(id, title) {
     if (doubts.list().some((doubt) => doubt.id === id)) return;
     const hasNews = views.ofChannel(id).some((video) => library.isNew(profiles.activeId(), video));
-    if (hasNews || !views.recent().length) return;
+    if (hasNews || !views.hasRecent()) return;
     overlay.toast({
       key: 'toast.quiet',
       values: { title },

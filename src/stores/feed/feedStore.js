@@ -140,7 +140,7 @@ export function createFeedStore({
       isLoading: !appStatus.get().isLoaded || search.store.getState().isScanning,
       isFetching: isRunning || !hasRun || arriving.length > 0,
       isInDoubt: doubts.list().length > 0 || doubts.lost().length > 0,
-      isQuiet: views.recent().length === 0,
+      isQuiet: !views.hasRecent(),
     });
   }
 

@@ -30,7 +30,7 @@ export function createViews({ records, profiles, access, videos }) {
 
   // The stored videos that pass a test of the viewer. One that two channels list is shown once, as the first copy
   // that passes. So a test that depends on the channel belongs here, and not in a filter of another view.
-  function viewOf(isShownTo) {
+  function viewOf(isShownTo, source = sorted) {
     const [shownIn, savedChanges] = [liveFilter(), changesOf('later')];
     const ruleAt = memoLast((viewer, channelId, { isFirstCopy }) => {
       const isShown = (video) => isShownTo(video, viewer, channelId);
@@ -39,12 +39,11 @@ export function createViews({ records, profiles, access, videos }) {
     return (channelId) => {
       const viewer = access.viewer();
       const rule = ruleAt(viewer, channelId, index(), index().repeatsRevision());
-      return shownIn(sorted(), rule, viewer.hidesNoise ? savedChanges() : NONE);
+      return shownIn(source(), rule, viewer.hidesNoise ? savedChanges() : NONE);
     };
   }
   const all = viewOf((video, viewer) => maySee(video, viewer));
   const noise = viewOf((video, viewer) => !maySee(video, viewer) && maySee(video, viewer, true));
-  const recent = viewOf(isRecent);
   const ofChannel = viewOf((video, viewer, id) => video.channelId === id && maySee(video, viewer));
 
   // Gives a function that narrows a list to the videos whose record of this kind passes a test.
@@ -53,10 +52,12 @@ export function createViews({ records, profiles, access, videos }) {
     const ruleAt = memoLast((table) => (video) => keeps(table.get(video.id)));
     return (list) => keptIn(list, ruleAt(records.table(kind, profiles.activeId())), changes());
   }
-  const unwatchedIn = narrowedBy('watched', (mark) => !isWatched(mark));
+  const unmarkedIn = narrowedBy('watched', (mark) => !isWatched(mark));
+  // Marks come first, so that a follow or a new filter walks the backlog and not all that was ever watched.
+  const backlog = viewOf(isRecent, () => unmarkedIn(sorted()));
   const unsavedIn = narrowedBy('later', (note) => !note);
-  const unwatched = () =>
-    profiles.preferences().hideSaved ? unsavedIn(unwatchedIn(recent())) : unwatchedIn(recent());
+  const unwatched = () => (profiles.preferences().hideSaved ? unsavedIn(backlog()) : backlog());
+  const hasRecentAt = memoLast((list, viewer) => list.some((video) => isRecent(video, viewer)));
 
   function notedView(kind, cap) {
     const at = memoLast((viewer) =>
@@ -95,7 +96,8 @@ export function createViews({ records, profiles, access, videos }) {
   return {
     all,
     ofChannel,
-    recent,
+    // Whether anything has come since a week before its channel was followed, watched or not.
+    hasRecent: () => hasRecentAt(sorted(), access.viewer()),
     unwatched,
     later: notedView('later', Infinity),
     history: notedView('opened', HISTORY_CAP),
