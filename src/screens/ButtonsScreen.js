@@ -23,7 +23,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   handle: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
-  name: { flex: 1, paddingLeft: 8 },
+  name: { flex: 1, minWidth: 0, paddingLeft: 8 },
 }));
 
 export function ButtonsScreen({ navigation, route: { params } }) {

@@ -20,7 +20,7 @@ const useStyles = makeStyles((colors) => ({
   },
   back: { marginLeft: -12 },
   large: { width: CHILD_TARGET, height: CHILD_TARGET },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
   footerContent: {
     width: '100%',
